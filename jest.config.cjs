@@ -1,0 +1,23 @@
+// Published as ES modules, Flow or raw JSX, so Babel must see them.
+const UNCOMPILED_PACKAGES = [
+  '@?react-native[^/]*',
+  '@react-navigation',
+  'd3-[^/]+',
+  'internmap',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test/app'],
+  testMatch: ['**/*.test.js'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
+  ],
+  // React Native loads lazily, so a cold cache compiles it inside the first test.
+  testTimeout: 60_000,
+};
