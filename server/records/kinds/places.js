@@ -1,0 +1,61 @@
+import { findCountry } from '@gablewise/core/countries';
+import {
+  number,
+  optional,
+  positionColumns,
+  postalColumns,
+  text,
+} from '../reading/columns.js';
+import { upsert } from './sql.js';
+
+/** Reads a county's FIPS code, with or without its state's two digits. */
+export const countyCode = number({ min: 1, max: 99_999, integer: true });
+
+export const countyKeyOf = (state, county) =>
+  `${state.toUpperCase().replace(/\W/g, '')}-${String(county % 1000).padStart(3, '0')}`;
+
+const layout = {
+  columns: {
+    ...postalColumns,
+    ...positionColumns,
+    state: optional('state code, admin code1, state id, state', text),
+    // Only US counties have hazard scores, and other codes are not numbers.
+    county: optional('county code, county fips, admin code2', context =>
+      context.country === 'US' ? countyCode(context) : () => null,
+    ),
+  },
+  headerless: {
+    headings:
+      'country,postal code,,,state code,,county code,,,latitude,longitude'.split(
+        ',',
+      ),
+    startsWith: cells =>
+      Boolean(findCountry(cells[0].toUpperCase())) &&
+      cells.slice(9, 11).some(cell => /^-?\d+([.,]\d+)?$/.test(cell)),
+  },
+  publisher: { name: 'GeoNames', recognises: ({ hasHeader }) => !hasHeader },
+  toRecords: ({ postalCode, latitude, longitude, state, county }) => {
+    const countyKey = state && county && countyKeyOf(state, county);
+    return [{ postalCode, countyKey, latitude, longitude }];
+  },
+};
+
+const storage = {
+  table: 'places',
+  fields: ['postalCode', 'countyKey', 'latitude', 'longitude'],
+};
+
+// A postal code has a row for each of its villages: its centre is their mean.
+const CENTRES = `
+  SELECT country, source, postal_code, mode() WITHIN GROUP (ORDER BY county_key),
+    avg(latitude::numeric), avg(longitude::numeric)
+  FROM incoming GROUP BY country, source, postal_code`;
+
+export const places = {
+  about: 'Centres and counties of postal codes (GeoNames)',
+  source: 'Postal code list',
+  movesValuation: true,
+  layouts: [layout],
+  ...storage,
+  merge: [upsert(storage, CENTRES)],
+};
