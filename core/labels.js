@@ -33,3 +33,9 @@ export const SCHOOL_LEVEL_LABELS = {
 };
 
 export const PRIORITY_LABELS = { high: 'High', medium: 'Medium', low: 'Low' };
+
+export const FINDING_TONES = {
+  strength: 'good',
+  check: 'caution',
+  concern: 'danger',
+};

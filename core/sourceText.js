@@ -7,3 +7,6 @@ export const describeSource = source =>
   isEstimate(source)
     ? `Estimated by AI (${source.name}) on ${formatDate(source.asOf)}.`
     : `${source.name}, to ${formatMonth(source.asOf)}.`;
+
+export const describeSchoolSource = ({ property, sources }) =>
+  `${describeSource(sources.schools)} Distances are straight lines from the center of ${property.postalCode}, not from this home.`;

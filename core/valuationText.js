@@ -35,7 +35,9 @@ const stepText = (kind, { property, keyMetrics }, display) => {
     case 'condition':
       return [
         'Condition in the photos',
-        `${conditionScore} of 10, ${conditionWords(conditionScore)}`,
+        conditionScore
+          ? `${conditionScore} of 10, ${conditionWords(conditionScore)}`
+          : 'Could not be judged',
       ];
     default:
       return [

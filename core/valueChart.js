@@ -1,8 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
-import { formatCompactMoney } from './format.js';
+import { layOutMoneyAxis } from './moneyAxis.js';
 
-const LABEL_CHARACTER_WIDTH = 7;
 const YEAR_LABEL_WIDTH = 42;
 const YEAR_STEPS = [1, 2, 5, 10, 20, 50, 100];
 const ESTIMATE_COLUMN = 28;
@@ -28,37 +27,28 @@ const yearTicks = (first, last, width) => {
   return ticks;
 };
 
-/**
- * Lays out the value chart for the app and the PDF alike. `points` come from
- * withChanges; the axis is in the display's currency, so its ticks are round.
- */
+/** Lays out the value chart, for app and PDF alike, from withChanges' points. */
 export const layOutValueChart = ({
   points,
   keyMetrics,
   display,
   width,
   height,
-  top = 8,
+  top,
 }) => {
   const { estimatedValue, valueLow, valueHigh } = keyMetrics;
-  const bottom = height - 26;
   const values = [
     ...points.map(point => point.medianValue),
     valueLow,
     valueHigh,
   ];
-  const axis = scaleLinear(valueDomain(values.map(v => v * display.rate)), [
-    bottom,
+  const { y, valueTicks, edges } = layOutMoneyAxis({
+    domain: valueDomain(values),
+    display,
+    height,
     top,
-  ]).nice(5);
-  const y = value => axis(value * display.rate);
-  const valueTicks = axis.ticks(5).map(value => ({
-    y: axis(value),
-    label: formatCompactMoney(value, display.currency),
-  }));
-
-  const longestLabel = Math.max(...valueTicks.map(tick => tick.label.length));
-  const left = longestLabel * LABEL_CHARACTER_WIDTH + 10;
+  });
+  const { left, bottom } = edges;
   const right = width - ESTIMATE_COLUMN;
   const years = [points[0].year, points.at(-1).year];
   const x = scaleLinear(years, [left, right]);
@@ -70,7 +60,7 @@ export const layOutValueChart = ({
   const corners = placed.map(point => [point.x, point.y]);
 
   return {
-    plot: { left, right, top, bottom },
+    plot: { ...edges, right },
     points: placed,
     linePath: line()(corners),
     areaPath: area().y0(bottom)(corners),

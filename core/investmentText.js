@@ -1,0 +1,102 @@
+import { countOf, formatNumber, formatPercent } from './format.js';
+import {
+  ASSUMPTIONS,
+  CLOSING_COST_PCT,
+  DEFAULT_FINANCING,
+  defaultAssumptions,
+} from './investment.js';
+import { describeSource, isEstimate } from './sourceText.js';
+
+export const RETURN_PART_LABELS = {
+  cashFlow: 'Cash flow',
+  loanPaidDown: 'Loan paid down',
+  appreciation: 'Appreciation',
+};
+
+export const formatAssumption = (key, value, display) => {
+  if (key === 'loanTermYears') return countOf(value, 'year');
+  return key.endsWith('Pct')
+    ? `${formatNumber(value, 3)}%`
+    : display.money(value);
+};
+
+/**
+ * Every assumption in force. A price, rent or growth that the user typed has
+ * an `originalText`, which must be shown beside it.
+ */
+export const describeAssumptions = (report, display) => {
+  const defaults = defaultAssumptions(report);
+  return Object.entries(ASSUMPTIONS).map(([key, { label }]) => {
+    const value = report.assumptions[key] ?? defaults[key];
+    const inWords = figure =>
+      figure == null ? 'none' : formatAssumption(key, figure, display);
+    const isUsers = !(key in DEFAULT_FINANCING) && value !== defaults[key];
+    return {
+      key,
+      label,
+      value,
+      text: inWords(value),
+      originalText: isUsers ? inWords(defaults[key]) : null,
+    };
+  });
+};
+
+const percent = value => formatPercent(value, { digits: 2 });
+
+/** The four headline figures, each explained for a first-time buyer. */
+export const describeReturns = (returns, display) => [
+  {
+    label: 'Monthly rent',
+    value: returns.monthlyRent,
+    text: display.money(returns.monthlyRent),
+    explanation: 'What a tenant might pay.',
+  },
+  {
+    label: 'Cap rate',
+    value: returns.capRatePct,
+    text: percent(returns.capRatePct),
+    aside:
+      returns.yieldAtPricePct === returns.capRatePct
+        ? null
+        : `${percent(returns.yieldAtPricePct)} at the purchase price`,
+    explanation: "A year's rent after costs, as a share of the value.",
+  },
+  {
+    label: 'Cash-on-cash',
+    value: returns.cashOnCashPct,
+    text: percent(returns.cashOnCashPct),
+    explanation: "A year's cash flow, as a share of the cash put in.",
+  },
+  {
+    label: '5-year ROI',
+    value: returns.roi5yrPct,
+    text: percent(returns.roi5yrPct),
+    aside: `${percent(returns.roiWithoutGrowthPct)} at 0% growth`,
+    explanation: 'The whole gain on the cash put in.',
+  },
+];
+
+/** Rows of [label, amount]; the last one is the total. */
+export const cashFlowRows = returns => [
+  ['Rent', returns.monthlyRent],
+  ['Vacancy', -returns.monthlyVacancy],
+  ['Tax, insurance and upkeep', -returns.monthlyExpenses],
+  ['Mortgage payment', -returns.monthlyPayment],
+  ['Cash flow', returns.monthlyCashFlow],
+];
+
+export const cashToCloseRows = returns => [
+  ['Down payment', returns.downPayment],
+  [`Closing costs (${CLOSING_COST_PCT}%)`, returns.closingCosts],
+  ['Cash to close', returns.cashToClose],
+];
+
+export const describeRentSource = source => {
+  const method =
+    'Returns hold the rent flat and come before income tax and selling costs.';
+  if (!source) return method;
+  const scaling = isEstimate(source)
+    ? ''
+    : " The area's rent, scaled for size.";
+  return `Rent: ${describeSource(source)}${scaling} ${method}`;
+};
