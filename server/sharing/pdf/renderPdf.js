@@ -1,19 +1,41 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { createDisplay } from '@gablewise/core/display';
-import { DISCLAIMER } from '@gablewise/core/notices';
 import { fullAddress } from '@gablewise/core/property';
 import PDFDocument from 'pdfkit';
+import { drawCover } from './cover.js';
+import { drawSections } from './drawSections.js';
+import { FONTS } from './fonts.js';
+import { drawPageFrames } from './pageFrame.js';
+import { openPictures } from './photos.js';
 
-const font = createRequire(import.meta.url).resolve(
-  '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
-);
+const LETTER_COUNTRIES = ['US', 'CA', 'MX'];
 
-export const renderPdf = async ({ report, sender, display }, readPhoto) => {
-  const doc = new PDFDocument({ font });
-  doc.image(await readPhoto(report.photos[0].id), { fit: [468, 320] });
-  doc.text(report.title, 72, 410).text(fullAddress(report.property));
-  doc.text(createDisplay(display).money(report.keyMetrics.estimatedValue));
-  doc.text(`Prepared by ${sender.name}`).text(DISCLAIMER).end();
+/** A link's snapshot as a PDF. `readPhoto(photoId)` resolves the stored JPEG. */
+export const renderPdf = async (snapshot, readPhoto) => {
+  const { report, sender, preparedAt } = snapshot;
+  const doc = new PDFDocument({
+    size: LETTER_COUNTRIES.includes(report.property.country) ? 'LETTER' : 'A4',
+    margin: 0,
+    font: FONTS.regular,
+    bufferPages: true,
+    pdfVersion: '1.7',
+    lang: 'en-US',
+    displayTitle: true,
+    info: {
+      Title: `Property report: ${fullAddress(report.property)}`,
+      Author: sender.name,
+      Creator: 'Gablewise',
+      CreationDate: new Date(preparedAt),
+    },
+  });
+  const context = {
+    ...snapshot,
+    display: createDisplay(snapshot.display),
+    pictures: await openPictures(doc, report.photos, readPhoto),
+  };
+  drawCover(doc, context);
+  drawSections(doc, context);
+  drawPageFrames(doc, context);
+  doc.end();
   return buffer(doc);
 };
