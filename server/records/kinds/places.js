@@ -54,7 +54,6 @@ const CENTRES = `
 export const places = {
   about: 'Centres and counties of postal codes (GeoNames)',
   source: 'Postal code list',
-  movesValuation: true,
   layouts: [layout],
   ...storage,
   merge: [upsert(storage, CENTRES)],

@@ -31,7 +31,7 @@ const PROPERTY_TYPES = [
 const columns = {
   saleType: optional(
     'sale type',
-    keyword([[/listing|for.sale|\brent|\blease\b|\bplan\b/i, LISTING]], null),
+    keyword([[/listing$|for.sale|\brent|\blease\b|\bplan\b/i, LISTING]], null),
   ),
   status: optional(
     'status, sale status, listing status, standard status, mls status',

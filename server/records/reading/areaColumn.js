@@ -7,13 +7,15 @@ import { nameKey } from './table.js';
 const SQFT_PER_SQM = 1 / UNITS.sqm.perSqft;
 const SQFT_PER_UNIT = new Map(
   [
-    ['sqft squarefeet ft2 sf', 1],
+    ['sqft squarefeet squarefootage ft2 sf', 1],
     ['m2 sqm squaremetres squaremeters', SQFT_PER_SQM],
     ['acres acre ac acreage', 43_560],
     ['hectares ha', 10_000 * SQFT_PER_SQM],
   ].flatMap(([names, sqft]) => names.split(' ').map(name => [name, sqft])),
 );
-const UNIT_NAMES = [...SQFT_PER_UNIT.keys()];
+const UNIT_NAMES = [...SQFT_PER_UNIT.keys()].sort(
+  (a, b) => b.length - a.length,
+);
 
 const areaReader = range => (context, heading) => {
   const headingUnit =

@@ -5,6 +5,7 @@ import { OUT_OF_RANGE, UNREADABLE } from './problems.js';
 const PLAIN = /^-?\d+(\.\d+)?(e[-+]?\d+)?$/i;
 const COMMA_EXPONENT = /^-?\d,\d+e[-+]?\d+$/i;
 const EITHER_WAY = /^([^\d.,]*[1-9]\d{0,2})([.,])(\d{3})(\D*)$/;
+const ACCOUNTING_MINUS = /^\((.+)\)$|^(.*\d)-$/;
 const ANY_SIZE = { min: -Infinity, max: Infinity };
 
 const decimalMarkIn = text => {
@@ -24,7 +25,7 @@ const spelled = (text, { min, max }, decimalMark) => {
   if (!mark) {
     if (PLAIN.test(text)) return Number(text);
     if (COMMA_EXPONENT.test(text)) return Number(text.replace(',', '.'));
-    return typed(text);
+    return typed(text.replace(ACCOUNTING_MINUS, '-$1$2'));
   }
   const small = typed(`${whole}.${rest}0${suffix}`);
   const large = typed(`${whole}${rest}${suffix}`);

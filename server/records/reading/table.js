@@ -102,7 +102,7 @@ export const findTable = async (file, layouts) => {
     for (const [index, cells] of (await firstRows(file, delimiter)).entries()) {
       for (const layout of cells.some(Boolean) ? layouts : []) {
         const match = matchLayout(layout, cells);
-        const rowsAbove = match.hasHeader ? index + 1 : index;
+        const rowsAbove = match.hasHeader ? index + 1 : 0;
         const table = { ...match, delimiter, rowsAbove };
         if (table.fits) {
           refuseTwins(table);
