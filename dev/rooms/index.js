@@ -1,22 +1,25 @@
-const ROOMS = [
-  ['Front', 'exterior'],
-  ['Kitchen', 'kitchen'],
-  ['Living room', 'living'],
-  ['Main bedroom', 'bedroom'],
-  ['Bathroom', 'bathroom'],
-  ['Dining room', 'dining'],
-  ['Back yard', 'yard'],
-  ['Second bedroom', 'bedroom'],
-  ['Laundry', 'utility'],
-  ['Brick townhouse', 'exterior'],
-  ['Modern house', 'exterior'],
-  ['Red cottage', 'exterior'],
-];
+import * as outside from './exteriors.js';
+import * as inside from './interiors.js';
+import { HEIGHT, toSvg, WIDTH } from './shapes.js';
 
-export const DRAWN_ROOMS = ROOMS.map(([name, room], index) => ({
+/** Pictures drawn in code, so that a newcomer needs no photos of their own. */
+export const DRAWN_ROOMS = [
+  ['Front', 'exterior', outside.craftsman],
+  ['Kitchen', 'kitchen', inside.kitchen],
+  ['Living room', 'living', inside.livingRoom],
+  ['Main bedroom', 'bedroom', inside.mainBedroom],
+  ['Bathroom', 'bathroom', inside.bathroom],
+  ['Dining room', 'dining', inside.diningRoom],
+  ['Back yard', 'yard', outside.backYard],
+  ['Second bedroom', 'bedroom', inside.secondBedroom],
+  ['Laundry', 'utility', inside.laundry],
+  ['Brick house', 'exterior', outside.brickHouse],
+  ['Modern house', 'exterior', outside.modernHouse],
+  ['Red cottage', 'exterior', outside.cottage],
+].map(([name, room, art]) => ({
   name,
   room,
-  width: 1600,
-  height: 1200,
-  svg: `<svg xmlns="http://www.w3.org/2000/svg" width="1600" height="1200"><rect width="1600" height="1200" fill="hsl(${200 + index * 30},50%,80%)"/><path d="M500 900V560l300-260 300 260v340z" fill="#fff"/></svg>`,
+  width: WIDTH,
+  height: HEIGHT,
+  svg: toSvg(art),
 }));
