@@ -65,7 +65,8 @@ export const computeReturns = (estimatedValue, assumptions) => {
   // Growth starts from the lower figure, so that overpaying shows as a loss.
   const startingValue = Math.min(purchasePrice, estimatedValue);
   const returnAfter = (year, growthPct) => {
-    const cashFlow = noi * year - payment * 12 * Math.min(year, loanTermYears);
+    const cashFlow =
+      noi * year - payment * 12 * Math.min(year, loanTermYears) - closingCosts;
     const loanPaidDown =
       loan - loanBalance(loan, interestRatePct, loanTermYears, year * 12);
     const appreciation =

@@ -13,6 +13,9 @@ export const RETURN_PART_LABELS = {
   appreciation: 'Appreciation',
 };
 
+export const RETURN_CHART_NOTE =
+  'Running totals. Cash flow counts the closing costs.';
+
 export const formatAssumption = (key, value, display) => {
   if (key === 'loanTermYears') return countOf(value, 'year');
   return key.endsWith('Pct')

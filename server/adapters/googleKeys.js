@@ -1,0 +1,4 @@
+import { createRemoteJWKSet } from 'jose';
+
+export const createGoogleKeys = () =>
+  createRemoteJWKSet(new URL('https://www.googleapis.com/oauth2/v3/certs'));
