@@ -63,7 +63,7 @@ const headlines = (report, display) =>
     condition(report),
     ...returnFigures(report, display)
       .slice(0, 2)
-      .map(figure => ({ ...figure, notes: [figure.mark ?? 'Estimate'] })),
+      .map(figure => ({ ...figure, notes: [figure.mark || 'Estimate'] })),
     daysOnMarket(report),
     yearlyChange(report),
   ]

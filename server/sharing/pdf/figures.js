@@ -44,16 +44,21 @@ export const yearlyChange = ({ marketInsight, sources }) =>
     notes: [areaNote('Area values', sources.marketInsight)],
   };
 
-/** Rent, cap rate, cash-on-cash and ROI. A typed rent marks the first two. */
+export const typedMark = originalText =>
+  originalText && `Sender's figure (original: ${originalText})`;
+
+/** Rent, cap rate, cash-on-cash and ROI. The cover shows the first two, so they carry any edit. */
 export const returnFigures = (report, display) => {
   const returns = returnsOf(report);
   if (!returns) return [];
   const { originalText } = describeAssumptions(report, display).find(
     ({ key }) => key === 'monthlyRent',
   );
-  const marks = originalText
-    ? [`Sender's figure (original: ${originalText})`, "On the sender's rent"]
-    : [];
+  const isCapRateEdited = returns.noi !== returnsOf(report, {})?.noi;
+  const marks = [
+    typedMark(originalText),
+    isCapRateEdited && "On the sender's assumptions",
+  ];
   return describeReturns(returns, display).map(
     ({ label, value, text, aside, explanation }, index) => ({
       label,

@@ -1,5 +1,5 @@
 import { DISCLAIMER } from '@gablewise/core/notices';
-import { fullAddress } from '@gablewise/core/property';
+import { streetLine } from '@gablewise/core/property';
 import { fixed, row, rule, stack } from './layout.js';
 import { line, rightText, wordmark } from './parts.js';
 import { text, TYPE } from './text.js';
@@ -12,7 +12,9 @@ const header = ({ property }) =>
   line(
     [
       ...wordmark(10.5, 'button'),
-      text(fullAddress(property), TYPE.small, { align: 'right' }),
+      text(`${streetLine(property)}, ${property.city}`, TYPE.small, {
+        align: 'right',
+      }),
     ],
     6,
   );

@@ -1,8 +1,15 @@
 const SPLIT_SECTION_COST = 0.15;
 const NEAR_EMPTY = 0.4;
 
-const costOfPage = (filled, isLast) =>
-  (isLast ? 0 : (1 - filled) ** 2) + 10 * Math.max(0, NEAR_EMPTY - filled);
+// Space left over looks worst where the section goes on overleaf.
+const costOfPage = (filled, next) => {
+  const sparseness = 10 * Math.max(0, NEAR_EMPTY - filled);
+  if (!next) return sparseness;
+  const slack = (1 - filled) ** 2;
+  return (
+    sparseness + (next.opensSection ? slack : SPLIT_SECTION_COST + 4 * slack)
+  );
+};
 
 /**
  * Shares parts of {height, gap, opensSection} among pages, as lists of
@@ -23,9 +30,7 @@ export const paginate = (parts, { pageHeight, continuedHeight }) => {
       page.push({ part, y });
       const rest = bestFrom[first + page.length];
       const cost =
-        rest.cost +
-        costOfPage(bottom / pageHeight, rest.pages.length === 0) +
-        (opensSection ? 0 : SPLIT_SECTION_COST);
+        rest.cost + costOfPage(bottom / pageHeight, parts[first + page.length]);
       if (cost <= (bestFrom[first]?.cost ?? Infinity)) {
         bestFrom[first] = { cost, pages: [[...page], ...rest.pages] };
       }

@@ -97,6 +97,11 @@ export const list = (heading, rows, padding = 7) =>
       : stack([block, space(padding)]);
   });
 
+export const inPairs = blocks =>
+  blocks.flatMap((block, index) =>
+    index % 2 ? [] : [row([block, blocks[index + 1] ?? space()], { gap: 24 })],
+  );
+
 export const amountRow = (label, amount, color = 'text') =>
   line([label, snug(rightText(amount, TYPE.strong, { color }))]);
 

@@ -9,7 +9,7 @@ import {
 } from '@gablewise/core/investmentText';
 import { layOutReturnChart } from '@gablewise/core/returnChart';
 import { dot, drawAxes, drawCentered, legend } from '../chartParts.js';
-import { returnFigures } from '../figures.js';
+import { returnFigures, typedMark } from '../figures.js';
 import { canvas, row, rule, stack } from '../layout.js';
 import {
   amountRow,
@@ -46,7 +46,7 @@ const assumptionRow = ({ label, text: figure, originalText }) =>
     [
       amountRow(text(label), figure),
       originalText &&
-        text(`Sender's figure (original: ${originalText})`, TYPE.small, {
+        text(typedMark(originalText), TYPE.small, {
           color: 'caution',
           align: 'right',
         }),
@@ -111,7 +111,7 @@ export const investment = ({ report, display }) => {
         ),
         stack(
           [
-            subheading('Total return, year by year'),
+            subheading('Return so far, year by year'),
             returnChart(returns.years, display),
             legend(
               Object.entries(RETURN_PART_LABELS).map(([part, label]) => [

@@ -5,10 +5,11 @@ import {
 } from '@gablewise/core/labels';
 import { describeEvidence, describeSteps } from '@gablewise/core/valuationText';
 import { condition, daysOnMarket, pricePerArea, sourceOf } from '../figures.js';
-import { fixed, row, snug, space, stack } from '../layout.js';
+import { fixed, row, snug, stack } from '../layout.js';
 import {
   amountRow,
   chip,
+  inPairs,
   line,
   list,
   lossColor,
@@ -28,9 +29,9 @@ const stepRow = ({ label, detail, amount, amountText }, index) =>
     index > 0 && amount > 0 ? 'good' : lossColor(amount),
   );
 
-const findingRows = (report, pictures) => {
+const findings = (report, pictures) => {
   const photos = numberByRoom(report.photos);
-  const findings = report.keyMetrics.findings.map(
+  return report.keyMetrics.findings.map(
     ({ photoId, room, kind, text: words }) =>
       row([
         fixed(76, picture(pictures.get(photoId), 57)),
@@ -49,11 +50,6 @@ const findingRows = (report, pictures) => {
           3,
         ),
       ]),
-  );
-  return findings.flatMap((finding, index) =>
-    index % 2
-      ? []
-      : [row([finding, findings[index + 1] ?? space()], { gap: 18 })],
   );
 };
 
@@ -76,7 +72,7 @@ export const keyMetrics = ({ report, display, pictures }) => {
       ),
       list(
         subheading('What the photos show', chip('Estimate')),
-        [notes && text(notes), ...findingRows(report, pictures)].filter(
+        [notes && text(notes), ...inPairs(findings(report, pictures))].filter(
           Boolean,
         ),
       ),
@@ -86,7 +82,7 @@ export const keyMetrics = ({ report, display, pictures }) => {
     sources: [
       `Value: ${describeEvidence(report)}`,
       sourceOf('Days on market', report.sources.daysOnMarket),
-      sourceOf('Condition and findings', report.sources.photos),
+      sourceOf('Photo analysis', report.sources.photos),
     ],
   };
 };

@@ -43,6 +43,7 @@ export const localMarket = ({ report, display }) => {
   const { trend, summary } = marketInsight ?? {};
   const thisHome = pricePerArea(report, display);
   return {
+    badge: trend && estimateChip(sources.marketInsight),
     answer: trend && { label: 'Market trend', figure: TREND_LABELS[trend] },
     groups: [
       tiles([

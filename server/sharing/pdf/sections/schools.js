@@ -4,7 +4,14 @@ import { SCHOOLS_NOTICE } from '@gablewise/core/notices';
 import { describeSchoolSource } from '@gablewise/core/sourceText';
 import { drawCentered } from '../chartParts.js';
 import { canvas, fixed } from '../layout.js';
-import { amountRow, estimateChip, line, list, titled } from '../parts.js';
+import {
+  amountRow,
+  estimateChip,
+  inPairs,
+  line,
+  list,
+  titled,
+} from '../parts.js';
 import { TYPE } from '../text.js';
 
 const RING_LENGTH = 2 * Math.PI * 11;
@@ -46,7 +53,7 @@ export const schools = ({ report, display }) =>
     groups: [
       list(
         null,
-        report.schools.map(school => schoolRow(school, display)),
+        inPairs(report.schools.map(school => schoolRow(school, display))),
         6,
       ),
     ],
