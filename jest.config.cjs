@@ -4,7 +4,9 @@ const UNCOMPILED_PACKAGES = [
   '@react-navigation',
   'd3-[^/]+',
   'internmap',
+  'p-limit',
   'uuid',
+  'yocto-queue',
 ];
 
 module.exports = {

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import BlobUtil from 'react-native-blob-util';
 import { v4 as uuid } from 'uuid';
-import { createQueue } from './createQueue';
 import { failWith } from './failWith';
 
 const DOWNLOAD_DEADLINE_MS = 60_000;
@@ -10,7 +10,7 @@ const NOT_DOWNLOADED = 'The download did not finish. Try again.';
 const { fs } = BlobUtil;
 
 // Changes take turns: mkdir and mv fail when another call gets there first.
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 // Bare paths throughout: on iOS, unlink ignores a file:// address.
 const pathOf = name => `${fs.dirs.DocumentDir}/${name}`;

@@ -1,10 +1,10 @@
 import ImageEditor from '@react-native-community/image-editor';
-import { createQueue } from './createQueue';
+import pLimit from 'p-limit';
 import { failWith } from './failWith';
 import { measurePhoto } from './measurePhoto';
 
 // A decoded photo takes up to 200 MB, so only one is open at a time.
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 export const imageEditor = {
   render: (uri, { crop, size, quality }) =>
