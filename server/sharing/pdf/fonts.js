@@ -61,4 +61,4 @@ const EMOJI_OR_INVISIBLE =
 
 /** Joins accents to their letters and drops emoji, which Inter lacks. */
 export const printable = words =>
-  words.normalize().replace(EMOJI_OR_INVISIBLE, '');
+  words.normalize().replace(EMOJI_OR_INVISIBLE, '').trim();

@@ -1,4 +1,4 @@
-const SPLIT_SECTION_COST = 0.15;
+const SPLIT_SECTION_COST = 0.3;
 const NEAR_EMPTY = 0.4;
 
 // Space left over looks worst where the section goes on overleaf.

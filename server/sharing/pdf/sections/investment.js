@@ -5,6 +5,7 @@ import {
   cashToCloseRows,
   describeAssumptions,
   describeRentSource,
+  RETURN_CHART_NOTE,
   RETURN_PART_LABELS,
 } from '@gablewise/core/investmentText';
 import { layOutReturnChart } from '@gablewise/core/returnChart';
@@ -111,7 +112,10 @@ export const investment = ({ report, display }) => {
         ),
         stack(
           [
-            subheading('Return so far, year by year'),
+            subheading(
+              'Return, year by year',
+              text(RETURN_CHART_NOTE, TYPE.caption, { align: 'right' }),
+            ),
             returnChart(returns.years, display),
             legend(
               Object.entries(RETURN_PART_LABELS).map(([part, label]) => [
