@@ -1,3 +1,4 @@
+import { BRASS, CLAY, INK, NAVY, OAK, WALNUT, WHITE } from './colors.js';
 import { sofa, table } from './furniture.js';
 import {
   AUTUMN,
@@ -21,24 +22,17 @@ import {
 } from './outdoors.js';
 import { at, planks, solid } from './room.js';
 import {
-  BRASS,
   clad,
-  CLAY,
   disc,
   each,
   glow,
-  INK,
   line,
   lit,
-  NAVY,
-  OAK,
   oval,
   rect,
   repeat,
   shade,
   shape,
-  WALNUT,
-  WHITE,
 } from './shapes.js';
 
 const SLATE = '#566070';
@@ -60,7 +54,7 @@ export const craftsman = `${landscape('day')}${pine(1270, 850, 1.8)}${tree(230, 
   ${gable(350, 640, 300, 130, '#7397b0', 'siding')}${sash(478, 584, 44, 50)}${lit(388, 690, 224, 170, WHITE)}${shade(388, 690, 224, 20)}
   ${repeat(16, i => rect(400 + (i % 4) * 52, 706 + Math.floor(i / 4) * 38, 44, 28, i < 4 ? 'url(#glass)' : '#00000012'))}
   ${shape('M384 860h232L470 1200H-60z', '#cfc7ba', 'url(#sheen)')}${border([950, 1030, 1110, 1190, 1270], 886, 0.44)}${shrub(672, 890, 0.4, '#f7c6d4')}
-  ${tree(1450, 990, 1.9, BLOSSOM)}${border([1300, 1440, 1570], 1200, 0.9)}`;
+  ${tree(1450, 990, 1.9, BLOSSOM)}${border([1230, 1370, 1500], 1140, 0.9)}`;
 
 export const brickHouse = `${landscape('golden', AUTUMN)}${tree(250, 870, 2.2, AUTUMN)}${tree(1370, 870, 2, AUTUMN)}${chimney(510, 216)}${chimney(1034, 216)}
   ${clad('M450 410h700v450H450z', '#b05c40', 'brick')}${roof(424, 410, 752, 150, 90, '#48505e')}${lit(450, 606, 700, 12, '#e6d7bf')}
@@ -113,4 +107,4 @@ export const backYard = `${landscape('golden')}${tree(220, 800, 2.4)}${tree(1380
   ${planks('#c99a6b', 480)}${at(480, shade(230, 846, 1140, 30), lit(230, 830, 1140, 18, WALNUT))}${pergolaFrame(40)}
   ${repeat(10, i => solid(390 + i * 90, 252, 12, 20, 0, 380, OAK))}${sofa(500, 60, '#ece2d0')}${pergolaFrame(330)}
   ${at(330, line('M412 293Q800 453 1188 293', INK, 2), stringLights)}${table(680, 744, 240, 340, 440, WALNUT)}
-  ${at(390, lemons(800, 744), plant(450, 830, 0.6, CLAY), plant(1150, 830, 0.55, BRASS))}${border([30, 200, 1400, 1570], 1220, 0.95)}`;
+  ${at(390, lemons(800, 744), plant(450, 830, 0.6, CLAY), plant(1150, 830, 0.55, BRASS))}${border([90, 250, 1350, 1510], 1170, 0.95)}`;

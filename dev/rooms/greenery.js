@@ -1,14 +1,15 @@
+import { WHITE } from './colors.js';
 import {
   disc,
   line,
   lit,
+  litShape,
   move,
   oval,
   repeat,
   scatter,
   shadow,
   shape,
-  WHITE,
 } from './shapes.js';
 
 const SUMMER = ['#2c5a3f', '#3d7347', '#5a9150', '#86b25e', '#b0cb72'];
@@ -27,85 +28,39 @@ const foliage = (seed, tones, dabs, size) =>
     return oval(x, y, radius, radius * 0.72, tones[layer]);
   });
 
-export const tree = (x, y, scale, tones = SUMMER) =>
-  move(
-    x,
-    y,
-    `${shadow(24, 0, 110, 13)}${shape('M-11 0q6-20 5-120h12q-1 100 5 120z', '#5d4232', 'url(#sheen)')}
-    ${line('M0-56l-34-56M0-70l32-46', '#5d4232', 5)}${oval(0, -172, 86, 70, tones[0])}
-    ${move(0, -172, foliage(x, tones, 90, 15))}`,
-    scale,
-  );
-
-export const shrub = (x, y, scale, flowers, tones = SUMMER) =>
-  move(
-    x,
-    y - 66 * scale,
-    `${shadow(20, 78, 160, 30)}${oval(0, 0, 92, 76, tones[0])}${foliage(x, tones, 26, 26)}
-    ${flowers ? foliage(y + x, [flowers, flowers], 15, 10) : ''}`,
-    scale,
-  );
-
-export const pine = (x, y, scale, tones = SUMMER) => {
-  const bough =
-    shape(
-      'M0-70Q-22-20-70 8l26-3-4 12 26-8L0 20 22 9l26 8-4-12 26 3Q22-20 0-70',
-      tones[0],
-    ) + shape('M0-70Q-22-20-70 8l28-8 2 8 22-12L4 4z', tones[1]);
-  return move(
-    x,
-    y,
-    line('M0 0v-60', '#4a3629', 10) +
-      repeat(8, i => move(0, -44 - i * 31, bough, 1 - i * 0.1)),
-    scale,
-  );
+export const tree = (x, y, scale, tones = SUMMER) => {
+  const art = `${shadow(24, 0, 110, 13)}${litShape('M-11 0q6-20 5-120h12q-1 100 5 120z', '#5d4232')}
+    ${line('M0-56l-34-56M0-70l32-46', '#5d4232', 5)}${oval(0, -172, 86, 70, tones[0])}`;
+  return move(x, y, art + move(0, -172, foliage(x, tones, 90, 15)), scale);
 };
 
-const sprigs = (x, y, scale, count = 9) =>
-  move(
-    x,
-    y,
-    repeat(count, i => {
-      const tall = 70 + scatter(i + x) * 170;
-      const leaf =
-        shape(
-          'M0 0C-44-20-30-76 0-100 30-76 44-20 0 0',
-          SUMMER[i % 4],
-          'url(#sheen)',
-        ) + line('M0 0v-80', '#ffffff40', 2);
-      const lean = ((i * 0.618) % 1) * 56 - 28;
-      return move(
-        0,
-        0,
-        line(`M0 0v${-tall}`, SUMMER[0], 4) + move(0, -tall, leaf, 0.9, lean),
-        1,
-        lean,
-      );
-    }),
-    scale,
-  );
+export const shrub = (x, y, scale, flowers, tones = SUMMER) => {
+  const art = `${shadow(20, 78, 160, 30)}${oval(0, 0, 92, 76, tones[0])}${foliage(x, tones, 26, 26)}
+    ${flowers ? foliage(y + x, [flowers, flowers], 15, 10) : ''}`;
+  return move(x, y - 66 * scale, art, scale);
+};
 
-export const plant = (x, y, scale, pot = WHITE) =>
-  move(
-    x,
-    y,
-    shadow(12, 0, 80, 16) +
-      sprigs(0, -80, 1, 15) +
-      lit(-46, -96, 92, 96, pot, 18),
-    scale,
-  );
+export const pine = (x, y, scale, tones = SUMMER) => {
+  const bough = `${shape('M0-70Q-22-20-70 8l26-3-4 12 26-8L0 20 22 9l26 8-4-12 26 3Q22-20 0-70', tones[0])}
+    ${shape('M0-70Q-22-20-70 8l28-8 2 8 22-12L4 4z', tones[1])}`;
+  const boughs = repeat(8, i => move(0, -44 - i * 31, bough, 1 - i * 0.1));
+  return move(x, y, line('M0 0v-60', '#4a3629', 10) + boughs, scale);
+};
 
-export const lemons = (x, y) =>
-  repeat(4, i =>
-    disc(
-      x - 27 + i * 18,
-      y - 27 - (i % 2) * 6,
-      13,
-      i % 2 ? '#f6cd4f' : '#e9ad35',
-    ),
-  ) +
-  shape(
-    `M${x - 52} ${y - 25}h104q-10 25-36 25h-32q-26 0-36-25`,
-    WHITE,
-    'url(#sheen)',
-  );
+const sprigs = seed =>
+  repeat(15, i => {
+    const tall = 70 + scatter(i + seed) * 170;
+    const lean = ((i * 0.618) % 1) * 56 - 28;
+    const stem = line(`M0 0v${-tall}`, SUMMER[0], 4);
+    const leaf = `${litShape('M0 0C-44-20-30-76 0-100 30-76 44-20 0 0', SUMMER[i % 4])}${line('M0 0v-80', '#ffffff40', 2)}`;
+    return move(0, -80, stem + move(0, -tall, leaf, 0.9, lean), 1, lean);
+  });
+
+export const plant = (x, y, scale, color = WHITE) => {
+  const pot = lit(-46, -96, 92, 96, color, 18);
+  return move(x, y, shadow(12, 0, 80, 16) + sprigs(x) + pot, scale);
+};
+
+export const lemons = (x, y) => `
+  ${repeat(4, i => disc(x - 27 + i * 18, y - 27 - (i % 2) * 6, 13, i % 2 ? '#f6cd4f' : '#e9ad35'))}
+  ${litShape(`M${x - 52} ${y - 25}h104q-10 25-36 25h-32q-26 0-36-25`, WHITE)}`;

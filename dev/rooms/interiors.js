@@ -1,3 +1,4 @@
+import { BRASS, CLAY, INK, NAVY, OAK, WALNUT, WHITE } from './colors.js';
 import {
   artwork,
   basket,
@@ -29,23 +30,16 @@ import {
   sunlight,
 } from './room.js';
 import {
-  BRASS,
   clad,
-  CLAY,
   disc,
   each,
-  INK,
   line,
   lit,
   move,
-  NAVY,
-  OAK,
   rect,
   repeat,
   shade,
   shape,
-  WALNUT,
-  WHITE,
 } from './shapes.js';
 
 const CREAM = '#f0e4d0';
@@ -61,12 +55,7 @@ export const kitchen = `${room(CREAM, wallFrom(400, '#fdfaf4', 'tile'))}${garden
   ${cabinet(1250, 220, 120, 220, 70, WHITE, 1)}${solid(1085, 160, 90, 200, 0, 70, WHITE)}${solid(1030, 340, 200, 70, 0, 100, WHITE)}
   ${solid(1024, 404, 212, 18, 0, 106, OAK)}${cabinet(420, 616, 950, 214, 140, SAGE, 8)}${solid(420, 602, 950, 14, 0, 150, WHITE)}
   ${at(60, tap(790, 602), plant(540, 602, 0.3, CLAY), books(1270, 602, 4), lit(1090, 556, 84, 46, CLAY, 10), line('M1084 560h96m-52-10h8', INK, 6))}
-  ${at(
-    152,
-    lit(1035, 600, 190, 226, '#cfd3d6', 4),
-    lit(1055, 680, 150, 106, INK, 8),
-    repeat(5, i => disc(1066 + i * 32, 628, 8, INK)),
-  )}
+  ${at(152, lit(1035, 600, 190, 226, '#cfd3d6', 4), lit(1055, 680, 150, 106, INK, 8))}${repeat(5, i => at(152, disc(1066 + i * 32, 628, 8, INK)))}
   ${solid(232, 330, 196, 500, 0, 160, '#cfd3d6')}${at(160, line('M330 332v330M234 664h192M316 480v130m28 0V480M280 690h100', '#7d858d', 4))}
   ${cabinet(232, 220, 196, 108, 160, WHITE, 2)}${floorShadow(530, 540, 440)}${cabinet(550, 626, 500, 204, 430, NAVY, 4, 290)}
   ${at(430, shade(550, 626, 500, 50))}${solid(530, 608, 540, 18, 280, 456, WHITE)}
@@ -96,25 +85,14 @@ export const diningRoom = `${room('#ecd5b8', wallFrom(590, WHITE, 'boards'))}${g
   ${artwork(300, 300, 1.1, BRASS, SAGE)}${artwork(1124, 300, 1.1, CLAY, NAVY)}${rug(390, 820, 150, 650, LINEN, '#34526f88')}
   ${sunlight(560, 480, -200)}${at(130, plant(340, 830, 0.85, CLAY))}${table(1120, 770, 230, 0, 110, OAK)}${cabinet(1120, 640, 230, 146, 110, OAK, 2)}
   ${at(60, lamp(1290, 640, 56), books(1150, 640, 4))}${each([660, 800, 940], x => chair(x, 220, '#62806d'))}${table(520, 650, 560, 240, 460, OAK, 20)}
-  ${at(
-    350,
-    plant(800, 650, 0.36, NAVY),
-    lemons(640, 650),
-    line('M930 648v-64m26 64v-48', WHITE, 7),
-    each([670, 800, 930], x => pendant(x, 300, CLAY, 0.75)),
-  )}
+  ${at(350, plant(800, 650, 0.36, NAVY), lemons(600, 650), line('M990 648v-64m26 64v-48', WHITE, 7))}
+  ${each([670, 800, 930], x => at(350, pendant(x, 300, CLAY, 0.75)))}
   ${each([690, 910], x => chair(x, 520, SAGE))}`;
 
-const bunting = repeat(9, i =>
-  move(
-    400 + i * 50,
-    290 - (i - 4) ** 2 * 3.4,
-    line('M-26 0h52', WALNUT, 2) +
-      shape('M-20 0h40L0 46z', [CLAY, BRASS, WHITE, NAVY][i % 4]),
-    1,
-    (4 - i) * 7,
-  ),
-);
+const bunting = repeat(9, i => {
+  const flag = `${line('M-26 0h52', WALNUT, 2)}${shape('M-20 0h40L0 46z', [CLAY, BRASS, WHITE, NAVY][i % 4])}`;
+  return move(400 + i * 50, 290 - (i - 4) ** 2 * 3.4, flag, 1, (4 - i) * 7);
+});
 
 export const secondBedroom = `${room('#dfe7ea', wallFrom(560, '#92b1c9', 'boards'))}${gardenWindow(950, 250, 270, 290)}${curtains(950, 214, 270, '#f0cf94')}
   ${bunting}${each([470, 570, 670], x => artwork(x, 376, 0.52, CLAY, SAGE))}${rug(660, 560, 260, 640, LINEN, '#d3a653')}${sunlight(930, 270, -160)}

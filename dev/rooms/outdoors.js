@@ -1,13 +1,13 @@
+import { BRASS, INK, WHITE } from './colors.js';
 import { shrub } from './greenery.js';
 import {
-  BRASS,
   clad,
   disc,
   each,
   glow,
-  INK,
   line,
   lit,
+  litShape,
   move,
   oval,
   rect,
@@ -16,33 +16,22 @@ import {
   shade,
   shadow,
   shape,
-  WHITE,
 } from './shapes.js';
 
 const STONE = '#ddd0bb';
-const CLOUD = repeat(7, i =>
-  oval(
-    i * 52 - 156,
-    -scatter(i + 2) * 34,
-    120,
-    26 + scatter(i) * 26,
-    'url(#cloud)',
-  ),
-);
-const GRASS = repeat(260, i =>
-  move(
-    scatter(i) * 1600,
-    890 + scatter(i + 0.5) * 310,
-    line('M0 0l-4-10M4 0l1-14M8 0l5-9', i % 2 ? '#d3e38f44' : '#24502f33', 2),
-  ),
-);
+const CLOUD = repeat(7, i => {
+  const height = 26 + scatter(i) * 26;
+  return oval(i * 52 - 156, -scatter(i + 2) * 34, 120, height, 'url(#cloud)');
+});
+const GRASS = repeat(260, i => {
+  const tuft = `M${scatter(i) * 1600} ${890 + scatter(i + 0.5) * 310}l-4-10m8 10l1-14m3 14l5-9`;
+  return line(tuft, i % 2 ? '#d3e38f44' : '#24502f33', 2);
+});
 
 /** Sky, far hills, a line of trees and a lawn. Houses stand at y = 860. */
-export const landscape = (
-  sky,
-  tones,
-) => `${rect(0, 0, 1600, 840, `url(#${sky})`)}
-  <g opacity="${sky === 'dusk' ? 0.2 : 0.85}">${disc(60, 60, 420, 'url(#cloud)')}${move(380, 170, CLOUD)}${move(1270, 240, CLOUD, 1.2)}${move(900, 90, CLOUD, 0.6)}</g>
+export const landscape = (sky, tones) => `
+  ${rect(0, 0, 1600, 840, `url(#${sky})`)}
+  <g opacity="${sky === 'dusk' ? 0.2 : 0.85}">${move(380, 170, CLOUD)}${move(1270, 240, CLOUD, 1.2)}${move(900, 90, CLOUD, 0.6)}</g>
   ${shape('M0 640q200-130 420-40t520-20 660 10v250H0z', '#6f93b044')}
   <g opacity=".55">${repeat(12, i => shrub(i * 146, 840, 0.8 + scatter(i) * 0.5, null, tones))}</g>
   ${rect(0, 820, 1600, 380, 'url(#lawn)')}${GRASS}${shadow(860, 870, 680, 56)}`;
@@ -58,10 +47,8 @@ export const sash = (x, y, w, h, shutters) =>
     ${lit(-10, -14, w + 20, 11, WHITE)}${lit(-10, h + 2, w + 20, 9, WHITE)}`,
   );
 
-export const lantern = (x, y) =>
-  glow(x, y, 56) +
-  rect(x - 8, y - 15, 16, 28, INK, 3) +
-  rect(x - 5, y - 8, 10, 17, '#ffe6a6');
+export const lantern = (x, y) => `${glow(x, y, 56)}
+  ${rect(x - 8, y - 15, 16, 28, INK, 3)}${rect(x - 5, y - 8, 10, 17, '#ffe6a6')}`;
 
 /** A front door centred on x, with its steps and the path to the street. */
 export const entrance = (x, color) =>
@@ -84,27 +71,15 @@ export const gable = (x, y, w, rise, color, texture) => {
     ${line(eaves(-14), '#3a414d', 20)}${line(eaves(0), WHITE, 14)}${line(`M${x + 5} ${y + 4}V854M${x + w - 5} ${y + 4}V854`, WHITE, 11)}`;
 };
 
-export const roof = (x, y, w, rise, hip, color) =>
-  shade(x + 20, y, w - 40, 54) +
-  clad(
-    `M${x} ${y}l${hip} ${-rise}h${w - 2 * hip}l${hip} ${rise}z`,
-    color,
-    'slate',
-  ) +
-  lit(x - 4, y - 3, w + 8, 14, WHITE, 3);
+export const roof = (x, y, w, rise, hip, color) => `
+  ${shade(x + 20, y, w - 40, 54)}${clad(`M${x} ${y}l${hip} ${-rise}h${w - 2 * hip}l${hip} ${rise}z`, color, 'slate')}
+  ${lit(x - 4, y - 3, w + 8, 14, WHITE, 3)}`;
 
 export const chimney = (x, y) =>
   lit(x + 16, y - 28, 24, 24, '#c9825a') +
   clad(`M${x} ${y}h56v170h-56z`, '#a2573f', 'brick') +
   lit(x - 6, y - 8, 68, 14, STONE);
 
-export const fence = (x, y, pickets, color, width) =>
-  shade(x, y, pickets * 28, 30) +
-  line(`M${x} ${y - 24}h${pickets * 28 - 20}m0-46H${x}`, color, width / 2) +
-  repeat(pickets, i =>
-    shape(
-      `M${x + i * 28} ${y}v-92l${width / 2}-12l${width / 2} 12v92z`,
-      color,
-      'url(#sheen)',
-    ),
-  );
+export const fence = (x, y, pickets, color, width) => `
+  ${shade(x, y, pickets * 28, 30)}${line(`M${x} ${y - 24}h${pickets * 28 - 20}m0-46H${x}`, color, width / 2)}
+  ${repeat(pickets, i => litShape(`M${x + i * 28} ${y}v-92l${width / 2}-12l${width / 2} 12v92z`, color))}`;

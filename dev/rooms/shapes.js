@@ -1,14 +1,6 @@
 export const WIDTH = 1600;
 export const HEIGHT = 1200;
 
-export const WHITE = '#fbf7f0';
-export const INK = '#2b3038';
-export const OAK = '#c8955f';
-export const WALNUT = '#86563a';
-export const BRASS = '#d3a653';
-export const CLAY = '#c9704f';
-export const NAVY = '#34526f';
-
 export const repeat = (count, draw) =>
   Array.from({ length: count }, (_, index) => draw(index)).join('');
 export const each = (values, draw) => values.map(draw).join('');
@@ -31,6 +23,7 @@ export const move = (x, y, art, scale = 1, turn = 0) =>
 /** A rectangle that catches the light. */
 export const lit = (x, y, w, h, fill, radius) =>
   each([fill, 'url(#sheen)'], paint => rect(x, y, w, h, paint, radius));
+export const litShape = (d, fill) => shape(d, fill, 'url(#sheen)');
 export const clad = (d, color, texture) =>
   shape(d, color, `url(#${texture})`, 'url(#sheen)');
 export const glow = (x, y, radius) => disc(x, y, radius, 'url(#glow)');
@@ -67,7 +60,7 @@ const courses = (id, w, h, joint) =>
 const PAINTS = `
   <linearGradient id="sheen" x2=".5" y2="1">${stops(['#fff3dc38', '#80706000', '#1c10242e'])}</linearGradient>
   ${downward('shade', '#1c142855', '#1c142800')}${downward('sunbeam', '#fff3cf99', '#fff3cf08')}
-  ${downward('day', '#5fa5e3', '#b2d9f3', '#fdeed3')}${downward('golden', '#8db7dc', '#f7dfbd', '#f9c58c')}
+  ${downward('day', '#5fa5e3', '#b2d9f3', '#fdeed3')}${downward('golden', '#7fb8ea', '#cfe3f0', '#fde6c2', '#f9c58c')}
   ${downward('dusk', '#2c417c', '#7c76ad', '#f0a58c', '#ffd59a')}${downward('lawn', '#a3bf66', '#6f9c4c', '#44753f')}
   ${downward('glass', '#3d5f80', '#8fb0c2', '#f6dca6')}${downward('lamplit', '#ffe9b4', '#f3ad5c')}
   ${outward('glow', '#fff0c4d0', '#ffe2a044', '#ffe2a000')}${outward('shadow', '#1e141880', '#1e141848', '#1e141800')}
