@@ -3,7 +3,7 @@ import { countOf, formatNumber } from '@gablewise/core/format';
 import { migrate, openDatabase } from '../database.js';
 import { readDatabaseUrl } from '../settings.js';
 import { importRecords } from './importRecords.js';
-import { findKind, KINDS } from './kinds/index.js';
+import { KINDS } from './kinds/index.js';
 import { listReasons } from './reading/tally.js';
 
 const USAGE =
@@ -39,11 +39,11 @@ const createProgress = () => {
   };
 };
 
-const summarize = result => {
+const summarize = (result, country) => {
   const { loaded, skipped, blanked, absent, source, records, changed } = result;
   const total = counts => Object.values(counts).reduce((a, b) => a + b, 0);
   return [
-    `Loaded ${countOf(loaded, 'row')}, shown in reports as "${source}".`,
+    `Loaded ${countOf(loaded, 'row')} (country ${country}), shown in reports as "${source}".`,
     `  records added or updated: ${formatNumber(changed)}`,
     records > changed &&
       `  already stored, or older than what is stored: ${formatNumber(records - changed)}`,
@@ -65,7 +65,7 @@ const run = async () => {
   if (values.help) return HELP;
   if (positionals.length !== 2) throw new Error(USAGE);
   const kind = positionals[0].toLowerCase();
-  findKind(kind);
+  const country = values.country.toUpperCase();
 
   const databaseUrl = readDatabaseUrl();
   const db = openDatabase(databaseUrl, { max: 1 });
@@ -79,12 +79,12 @@ const run = async () => {
     const result = await importRecords(db, {
       kind,
       file: positionals[1],
-      country: values.country.toUpperCase(),
+      country,
       source: values.source,
       now: new Date(),
       onProgress: createProgress(),
     });
-    return summarize(result);
+    return summarize(result, country);
   } finally {
     await db.end();
   }

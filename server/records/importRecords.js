@@ -12,9 +12,9 @@ const sourceName = optionalLine('source name', 80);
 
 const copyCell = value => {
   if (value === null) return '\\N';
-  if (typeof value === 'string') return value.replaceAll('\\', '\\\\');
   if (typeof value === 'number') return value;
-  return `{${value.map(item => item ?? 'NULL')}}`;
+  if (Array.isArray(value)) return `{${value.map(item => item ?? 'NULL')}}`;
+  return value.includes('\\') ? value.replaceAll('\\', '\\\\') : value;
 };
 
 /** Streams the records into `incoming`, a table only this transaction sees. */

@@ -25,7 +25,7 @@ const searchForClue = async (file, table, habit) => {
   for await (const { rows } of rowBatches(file, table.delimiter)) {
     for (const cells of rows) {
       if (++row < table.rowsAbove) continue;
-      habit.learnFrom(used.map(index => tidy(cells[index])));
+      for (const index of used) habit.learnFrom(tidy(cells[index]));
       if (habit.spelling) return;
     }
   }

@@ -11,7 +11,7 @@ import {
 } from '../reading/columns.js';
 import { monthEnd } from '../reading/dates.js';
 import { Skip } from '../reading/problems.js';
-import { countyCode, countyKeyOf } from './places.js';
+import { countyCode, countyKeyOf, stateCode } from './places.js';
 import { latestWins } from './sql.js';
 
 const HAZARD_KINDS = Object.keys(HAZARD_LABELS);
@@ -80,7 +80,7 @@ const fema = {
       'TRACTFIPS',
       keyword([], new Skip('a census tract (get the county table)')),
     ),
-    state: required('STATEABBRV', text),
+    state: required('STATEABBRV', stateCode),
     county: required('COUNTYFIPS, STCOFIPS', countyCode),
     name: required('COUNTY', text),
     type: optional('COUNTYTYPE', text),

@@ -4,25 +4,32 @@ import {
   optional,
   positionColumns,
   postalColumns,
-  text,
 } from '../reading/columns.js';
+import { UNREADABLE } from '../reading/problems.js';
 import { upsert } from './sql.js';
+
+export const stateCode = () => cell =>
+  /^[a-z]{2}\.?$/i.test(cell) ? cell.slice(0, 2).toUpperCase() : UNREADABLE;
 
 /** Reads a county's FIPS code, with or without its state's two digits. */
 export const countyCode = number({ min: 1, max: 99_999, integer: true });
 
 export const countyKeyOf = (state, county) =>
-  `${state.toUpperCase().replace(/\W/g, '')}-${String(county % 1000).padStart(3, '0')}`;
+  `${state}-${String(county % 1000).padStart(3, '0')}`;
+
+// Only US counties have hazard scores.
+const inUs = reader => context =>
+  context.country === 'US' ? reader(context) : () => null;
 
 const layout = {
   columns: {
     ...postalColumns,
     ...positionColumns,
-    state: optional('state code, admin code1, state id, state', text),
-    // Only US counties have hazard scores, and other codes are not numbers.
-    county: optional('county code, county fips, admin code2', context =>
-      context.country === 'US' ? countyCode(context) : () => null,
+    state: optional(
+      'state code, admin code1, state id, state',
+      inUs(stateCode),
     ),
+    county: optional('county code, county fips, admin code2', inUs(countyCode)),
   },
   headerless: {
     headings:

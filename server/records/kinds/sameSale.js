@@ -51,6 +51,7 @@ const UPDATE_KNOWN = `
   WHERE sales.ctid = best.row_id AND best.differs
   RETURNING sales.postal_code`;
 
+// In this order a postal code's sales also lie together on disk.
 const IDENTITY = `postal_code COLLATE "C", sold_on, price, address_key,
   CASE WHEN address_key IS NULL THEN ARRAY[sqft, beds, baths, year_built, lot_sqft] END`;
 

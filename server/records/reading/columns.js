@@ -9,7 +9,6 @@ import { readDate } from './dates.js';
 import { readNumber } from './numbers.js';
 import { FileError, Flaw, Skip, UNREADABLE } from './problems.js';
 
-const MAX_TEXT_LENGTH = 160;
 const MAX_REMEMBERED = 100_000;
 
 /** For columns whose few spellings come again and again. */
@@ -40,7 +39,7 @@ export const text = () => cell => {
   if (cell.includes('\ufffd')) {
     throw new FileError(`"${cell}" is not UTF-8. Save the file as CSV UTF-8.`);
   }
-  return cell.length > MAX_TEXT_LENGTH ? new Flaw('too long') : oneLine(cell);
+  return oneLine(cell);
 };
 
 export const number =

@@ -73,7 +73,10 @@ const orderOf = ({ monthFirst, dayFirst }) => {
 };
 
 export const createDayOrder = () =>
-  new Habit(text => orderOf(readingsOf(text, [])), ADVICE);
+  new Habit(
+    text => (/^\d\d?\D/.test(text) ? orderOf(readingsOf(text, [])) : null),
+    ADVICE,
+  );
 
 export const looksLikePeriod = text =>
   Object.values(readingsOf(text, PERIOD_SHAPES)).some(Boolean);

@@ -1,4 +1,5 @@
 import { FileError } from './problems.js';
+import { MAX_CELL_LENGTH } from './table.js';
 
 /** Thrown to have the rest of the file searched for a clue to the habit. */
 export class ClueNeeded extends Error {
@@ -21,8 +22,8 @@ export class Habit {
     this.advice = advice;
   }
 
-  learnFrom(texts) {
-    for (const text of texts) this.spelling ??= this.clueIn(text);
+  learnFrom(cell) {
+    if (cell.length <= MAX_CELL_LENGTH) this.spelling ??= this.clueIn(cell);
   }
 
   /** One of `readings`, by spelling; `obvious` serves a file with no clue. */

@@ -2,8 +2,7 @@ import { parseTypedNumber } from '@gablewise/core/typedNumber';
 import { Habit } from './habit.js';
 import { OUT_OF_RANGE, UNREADABLE } from './problems.js';
 
-const PLAIN = /^-?\d+(\.\d+)?(e[-+]?\d+)?$/i;
-const COMMA_EXPONENT = /^-?\d,\d+e[-+]?\d+$/i;
+const PLAIN = /^-?\d+([.,]\d+)?(e[-+]?0*[12]?\d)?$/i;
 const EITHER_WAY = /^([^\d.,]*[1-9]\d{0,2})([.,])(\d{3})(\D*)$/;
 const ACCOUNTING_MINUS = /^\((.+)\)$|^(.*\d)-$/;
 const ANY_SIZE = { min: -Infinity, max: Infinity };
@@ -23,8 +22,7 @@ const typed = text => parseTypedNumber(text, ANY_SIZE).value;
 const spelled = (text, { min, max }, decimalMark) => {
   const [, whole, mark, rest, suffix] = EITHER_WAY.exec(text) ?? [];
   if (!mark) {
-    if (PLAIN.test(text)) return Number(text);
-    if (COMMA_EXPONENT.test(text)) return Number(text.replace(',', '.'));
+    if (PLAIN.test(text)) return Number(text.replace(',', '.'));
     return typed(text.replace(ACCOUNTING_MINUS, '-$1$2'));
   }
   const small = typed(`${whole}.${rest}0${suffix}`);
@@ -43,7 +41,9 @@ const spelled = (text, { min, max }, decimalMark) => {
  * otherwise 0 there is how many sources write "unknown".
  */
 export const readNumber = (text, range, decimalMark) => {
-  const value = spelled(text, range, decimalMark);
+  const value = /^\d+$/.test(text)
+    ? Number(text)
+    : spelled(text, range, decimalMark);
   if (value == null) return UNREADABLE;
   if (value > range.max) return OUT_OF_RANGE;
   if (value >= range.min) return range.integer ? Math.round(value) : value;

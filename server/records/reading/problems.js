@@ -12,6 +12,7 @@ export class Skip {
 export class Flaw extends Skip {}
 
 export const MISSING = new Flaw('missing');
+export const TOO_LONG = new Flaw('too long');
 export const UNREADABLE = new Flaw('unreadable');
 export const OUT_OF_RANGE = new Flaw('out of range');
 export const IN_THE_FUTURE = new Flaw('in the future');

@@ -1,7 +1,12 @@
-import { Flaw, MISSING, Skip } from './problems.js';
-import { tidy } from './table.js';
+import { Flaw, MISSING, Skip, TOO_LONG } from './problems.js';
+import { MAX_CELL_LENGTH, tidy } from './table.js';
 
 const BLANK = /^(|-+|[–—.]|#?n\/?a|nan|null|none|unknown|unrated|not rated)$/i;
+
+const readCell = (cell, read) => {
+  if (cell.length > MAX_CELL_LENGTH) return TOO_LONG;
+  return BLANK.test(cell) ? null : read(cell);
+};
 
 /** Returns the function that turns a row's cells into records, and counts it. */
 export const createRowReader = (table, context, tally) => {
@@ -24,8 +29,7 @@ export const createRowReader = (table, context, tally) => {
 
   const valueOf = ({ index, label, isRequired, isStrict, read }) => {
     const cell = tidy(cells[index]);
-    const value =
-      (BLANK.test(cell) ? null : read(cell)) ?? (isRequired ? MISSING : null);
+    const value = readCell(cell, read) ?? (isRequired ? MISSING : null);
     if (!(value instanceof Skip)) return value;
     const isFlaw = value instanceof Flaw;
     const reason = isFlaw ? `${label} ${value.reason}` : value.reason;

@@ -8,6 +8,7 @@ const DELIMITERS = [',', '\t', ';', '|'];
 const HEADER_WITHIN_ROWS = 30;
 const HEADER_WITHIN_BYTES = 64 * 1024;
 const MAX_ROW_BYTES = 1024 * 1024;
+export const MAX_CELL_LENGTH = 160;
 
 export const tidy = (cell = '') =>
   /[^ -~]/.test(cell) ? oneLine(cell.normalize('NFKC')) : cell.trim();
@@ -16,12 +17,12 @@ export const tidy = (cell = '') =>
 export const nameKey = heading =>
   heading.toLowerCase().replace(/[^\p{L}\d$/%]/gu, '');
 
-const openCsv = (bytes, options) =>
+const openCsv = (bytes, { delimiter, ...options }) =>
   pipeline(
     bytes,
     parse({
       bom: true,
-      ltrim: true,
+      delimiter: [`${delimiter} `, delimiter],
       max_record_size: MAX_ROW_BYTES,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
