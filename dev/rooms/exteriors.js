@@ -48,7 +48,7 @@ const border = (places, y, scale) =>
 export const craftsman = `${landscape('day')}${pine(1270, 850, 1.8)}${tree(230, 860, 1.9)}${chimney(1050, 262)}
   ${clad('M560 440h640v420H560z', BLUE, 'siding')}${roof(530, 440, 700, 130, 110, SLATE)}${sash(1040, 486, 90, 92, NAVY)}
   ${gable(640, 420, 330, 160, '#7397b0', 'siding')}${sash(716, 450, 76, 116)}${sash(818, 450, 76, 116)}${disc(805, 360, 26, WHITE)}${disc(805, 360, 18, NAVY)}
-  ${sash(960, 690, 80, 100)}${sash(1066, 690, 80, 100)}${clad('M640 828h580v34H640z', '#b3a590', 'slate')}${entrance(805, '#d9913a')}
+  ${clad('M650 640h550v200H650z', BLUE, 'siding')}${sash(966, 684, 80, 66)}${sash(1070, 684, 80, 66)}${clad('M640 828h580v34H640z', '#b3a590', 'slate')}${entrance(805, '#d9913a')}
   ${line(`M920 770h280${repeat(14, i => `M${930 + i * 20} 770v56`)}`, WHITE, 6)}
   ${each([680, 908, 1186], x => lit(x, 650, 22, 130, WHITE) + clad(`M${x - 8} 776h38v86h-38z`, '#c2b39c', 'slate'))}${roof(620, 644, 620, 50, 40, SLATE)}
   ${gable(350, 640, 300, 130, '#7397b0', 'siding')}${sash(478, 584, 44, 50)}${lit(388, 690, 224, 170, WHITE)}${shade(388, 690, 224, 20)}

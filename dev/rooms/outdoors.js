@@ -72,7 +72,7 @@ export const gable = (x, y, w, rise, color, texture) => {
 };
 
 export const roof = (x, y, w, rise, hip, color) => `
-  ${shade(x + 20, y, w - 40, 54)}${clad(`M${x} ${y}l${hip} ${-rise}h${w - 2 * hip}l${hip} ${rise}z`, color, 'slate')}
+  ${shade(x + 30, y, w - 60, 54)}${clad(`M${x} ${y}l${hip} ${-rise}h${w - 2 * hip}l${hip} ${rise}z`, color, 'slate')}
   ${lit(x - 4, y - 3, w + 8, 14, WHITE, 3)}`;
 
 export const chimney = (x, y) =>
