@@ -31,12 +31,11 @@ const valueWeek = (firstDay, homes, postalCodes) => {
       ])
       .filter(([, sales]) => sales.length > 0),
   );
-  const evidenceOf = (sales = []) => ({
+  const evidenceOf = sales => ({
     sales: sales.slice(0, SALES_PER_POSTAL_CODE),
     index: null,
   });
-  const region =
-    earlier.size > 0 ? fitRegion([...earlier.values()].map(evidenceOf)) : null;
+  const region = fitRegion([...earlier.values()].map(evidenceOf));
 
   return [...groupBy(homes, sale => sale.postalCode)].flatMap(([key, sold]) => {
     const known = earlier.get(key) ?? [];

@@ -2,7 +2,8 @@ import { SALES_PER_POSTAL_CODE } from './evidence.js';
 
 /**
  * The SQL for the columns `index` and `sales` of a sale_histories row named
- * `place`. The order is total, so the order of imports changes no result.
+ * `place`. The order is total, so the order of imports changes no result; the
+ * hash keeps the limit from taking only the cheapest of one day's sales.
  */
 export const EVIDENCE_COLUMNS = `
   (SELECT json_build_object('asOf', as_of, 'firstYear', first_year,

@@ -1,8 +1,9 @@
 import { sizeEffect, timeOf } from './evidence.js';
-import { median } from './statistics.js';
+import { groupBy, median } from './statistics.js';
 
 // A price this many times off its neighbors' is a typo, a gift or a bulk deal.
 const OFF_MARKET = Math.log(4);
+const FEWEST_TO_AGREE = 3;
 
 /**
  * A value_series row as a function from a time to the logarithm of the index:
@@ -54,8 +55,16 @@ export const priceLevel = ({ sale, logPrice }) =>
 
 /** Drops off-market prices. Where the sales are few, the region's level votes. */
 export const atMarketPrices = (priced, regionLevel) => {
-  const levels = priced.map(priceLevel);
-  const votes = regionLevel == null ? levels : [...levels, regionLevel];
-  const usual = levels.length === 1 ? votes.at(-1) : median(votes);
-  return priced.filter((_, i) => Math.abs(levels[i] - usual) < OFF_MARKET);
+  const votes = priced.map(priceLevel).concat(regionLevel ?? []);
+  const usual = priced.length === 1 ? votes.at(-1) : median(votes);
+  // A whole type of home, such as manufactured, can really be that cheap.
+  const usualOfType = new Map(
+    [...groupBy(priced, ({ sale }) => sale.propertyType)]
+      .filter(([type, group]) => type && group.length >= FEWEST_TO_AGREE)
+      .map(([type, group]) => [type, median(group.map(priceLevel))]),
+  );
+  return priced.filter(row => {
+    const expected = usualOfType.get(row.sale.propertyType) ?? usual;
+    return Math.abs(priceLevel(row) - expected) < OFF_MARKET;
+  });
 };

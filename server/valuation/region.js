@@ -22,6 +22,10 @@ const typesSold = priced =>
     .filter(([, group]) => group.length >= FEWEST_EXAMPLES)
     .map(([type]) => type);
 
+// The trend stops short of the last few sales, which could bend it on their own.
+const flatYearsOf = priced =>
+  priced.map(row => row.yearsBehind).sort((a, b) => a - b)[FEWEST_EXAMPLES - 1];
+
 /**
  * Learns what a region's postal codes share from their {sales, index}, the
  * sales newest first. The result is plain JSON, or null if the sales are too few.
@@ -29,7 +33,7 @@ const typesSold = priced =>
 export const fitRegion = postalCodes => {
   const time = postalCodes
     .map(({ sales }) => timeOf(sales[0].soldOn))
-    .reduce((a, b) => Math.max(a, b));
+    .reduce((a, b) => Math.max(a, b), -Infinity);
   const recent = postalCodes.map(({ sales, index }) =>
     bringForward(sales, index, time).filter(isRecent),
   );
@@ -45,7 +49,14 @@ export const fitRegion = postalCodes => {
   const fillers = learnFillers(
     homes.map(group => group.map(traits => withinLimits(traits, limits))),
   );
-  const region = { time, level, types: typesSold(usable), limits, fillers };
+  const region = {
+    time,
+    level,
+    flatYears: flatYearsOf(usable),
+    types: typesSold(usable),
+    limits,
+    fillers,
+  };
   const prepared = groups.map(priced => examplesOf(priced, region));
   return {
     ...region,

@@ -2,11 +2,12 @@ import { CholeskyDecomposition, Matrix } from 'ml-matrix';
 import { dot, median, spreadOf } from './statistics.js';
 
 /** A group's level is pulled toward zero as if by so many rows. */
-export const LEVEL_PULL = 0.5;
+export const LEVEL_PULL = 0.3;
 
-const ROUNDS = 3;
 // A row that is missed by so many standard deviations counts half.
 const FAR_MISS = 2.5;
+// How fast its weight falls beyond that, by round: gently until the fit is close.
+const STEEPNESS = [2, 4, 4];
 
 /**
  * Ridge regression: the coefficients c for which dot(c, x) best matches y over
@@ -60,13 +61,13 @@ export const fitWithLevels = (groups, penalties) => {
       return rows.map(({ y }) => y - usual);
     }),
   };
-  for (let round = 0; round < ROUNDS; round++) {
+  for (const steepness of STEEPNESS) {
     const far = FAR_MISS * spreadOf(fit.errors.flat());
     const weighted = fit.errors.map((errors, group) =>
       groups[group].map(({ x, y, weight }, i) => ({
         x,
         y,
-        weight: weight / (1 + (errors[i] / far) ** 2),
+        weight: weight / (1 + (errors[i] / far) ** steepness),
       })),
     );
     const totals = weighted.map(rows => groupTotal(rows, penalties.length));

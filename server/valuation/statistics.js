@@ -25,6 +25,12 @@ export const median = values => quantile(values, 0.5);
 export const spreadOf = errors =>
   Math.max(LEAST_SPREAD, MEDIAN_TO_DEVIATION * median(errors.map(Math.abs)));
 
+/** At most so many items, evenly spaced. */
+export const sampleOf = (items, most) => {
+  const stride = Math.ceil(items.length / most);
+  return items.filter((_, i) => i % stride === 0);
+};
+
 export const groupBy = (items, keyOf) => {
   const groups = new Map();
   for (const item of items) {

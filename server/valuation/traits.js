@@ -1,14 +1,17 @@
 import { PROPERTY_TYPE_LABELS } from '@gablewise/core/labels';
 import { ridge } from './regression.js';
-import { clamp, dot, median, sum } from './statistics.js';
+import { clamp, dot, median, sampleOf, sum } from './statistics.js';
 
 /** One step of the floor area trait, as a logarithm: about a third larger. */
 export const AREA_STEP = 0.3;
+
+export const sqftOf = areaTrait => Math.exp(areaTrait * AREA_STEP);
 
 /** Fewer sales than this say nothing about a field or a type of home. */
 export const FEWEST_EXAMPLES = 5;
 
 // A home as numbers, scaled so that 1 is a difference that a buyer would notice.
+// The price formula reads the first three by their places.
 export const TRAITS = [
   ['sqft', sqft => Math.log(sqft) / AREA_STEP],
   ['yearBuilt', year => year / 15],
@@ -20,7 +23,9 @@ export const TRAITS = [
     .map(type => ['propertyType', given => (given === type ? 3 : 0)]),
 ];
 
+const LEAST_KNOWN_SHARE = 0.05;
 const EXTREME_SHARE = 0.002;
+const FILL_SAMPLE = 1000;
 const FILL_PASSES = 3;
 const FILL_PENALTIES = TRAITS.map(() => 10);
 
@@ -32,7 +37,7 @@ export const traitsOf = home =>
     return home[field] == null || isShared ? NaN : measure(home[field]);
   });
 
-/** How unlike two homes are, from 0. What either leaves blank counts as 1. */
+/** How unlike two homes are, from 0. What only the second lacks counts as 1. */
 export const difference = (a, b) => {
   let total = 0;
   for (let i = 0; i < a.length; i++) {
@@ -50,10 +55,12 @@ const knownValues = (homes, i) =>
  * extreme are left outside, since 33 bedrooms is likelier a typo than a home.
  */
 export const learnLimits = homes =>
-  TRAITS.map((_, i) => {
+  TRAITS.map(([field], i) => {
     const values = new Float64Array(knownValues(homes, i)).sort();
-    if (values.length < FEWEST_EXAMPLES) return null;
-    const extremes = Math.ceil(values.length * EXTREME_SHARE);
+    const fewest = Math.max(FEWEST_EXAMPLES, homes.length * LEAST_KNOWN_SHARE);
+    if (values.length < fewest) return null;
+    const extremes =
+      field === 'propertyType' ? 0 : Math.ceil(values.length * EXTREME_SHARE);
     return {
       low: values[extremes],
       middle: median(values),
@@ -65,6 +72,13 @@ export const learnLimits = homes =>
 export const withinLimits = (traits, limits) =>
   limits.map((limit, i) =>
     limit ? clamp(traits[i], limit.low, limit.high) - limit.middle : NaN,
+  );
+
+/** Whether any trait is more than a noticeable step outside the limits. */
+export const isFarOutside = (traits, limits) =>
+  limits.some(
+    (limit, i) =>
+      limit && (traits[i] < limit.low - 1 || traits[i] > limit.high + 1),
   );
 
 /** A postal code's average home. The region's middle counts as one more. */
@@ -80,10 +94,11 @@ export const gapsFrom = (average, traits) =>
 
 /** For each trait, the coefficients that predict its gap from the other gaps. */
 export const learnFillers = postalCodes => {
-  const homes = postalCodes.flatMap(group => {
+  const all = postalCodes.flatMap(group => {
     const average = averageOf(group);
     return group.map(traits => ({ traits, gaps: gapsFrom(average, traits) }));
   });
+  const homes = sampleOf(all, FILL_SAMPLE);
   return TRAITS.map((_, i) =>
     ridge(
       homes
