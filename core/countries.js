@@ -1,4 +1,5 @@
 import { countries } from 'countries-list';
+import { currencies } from 'countries-list/currencies';
 
 /** Every country with a currency, as {code, name, currency}. */
 export const COUNTRIES = Object.entries(countries)
@@ -8,3 +9,5 @@ export const COUNTRIES = Object.entries(countries)
 const byCode = new Map(COUNTRIES.map(country => [country.code, country]));
 
 export const findCountry = code => byCode.get(code);
+
+export const currencyName = code => currencies[code]?.name;

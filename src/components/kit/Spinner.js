@@ -1,0 +1,12 @@
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '../../utils/theming';
+
+const Spinner = ({ tone = 'accent', size }) => (
+  <ActivityIndicator
+    aria-label="Working"
+    size={size}
+    color={useTheme().colors[tone]}
+  />
+);
+
+export default Spinner;

@@ -1,0 +1,106 @@
+import { SHORT_DISCLAIMER } from '@gablewise/core/notices';
+import { useEffect, useRef } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { AppText, Icon, Touchable } from '../../components/kit';
+import { useOpenReport } from '../../hooks/useOpenReport';
+import { useIsKeyboardOpen } from '../../utils/keyboard';
+import { makeStyles } from '../../utils/theming';
+
+const LEAST_TAB_WIDTH = 82;
+const MOST_LABEL_GROWTH = 1.4;
+
+// Where not all fit, half a tab shows at the edge, which says that the bar scrolls.
+const tabWidthFor = ({ width, fontScale }, count) => {
+  const fitting =
+    width / (LEAST_TAB_WIDTH * Math.min(fontScale, MOST_LABEL_GROWTH));
+  return width / (fitting >= count ? count : Math.round(fitting) - 0.5);
+};
+
+const ReportTabBar = ({ state, descriptors, navigation, insets }) => {
+  const styles = useStyles();
+  const { conversionNote } = useOpenReport().display;
+  const screen = useWindowDimensions();
+  const tabWidth = tabWidthFor(screen, state.routes.length);
+  const isKeyboardOpen = useIsKeyboardOpen();
+  const scroller = useRef(null);
+
+  useEffect(() => {
+    scroller.current?.scrollTo({
+      x: Math.max(0, (state.index + 0.5) * tabWidth - screen.width / 2),
+    });
+  }, [state.index, tabWidth, screen.width, isKeyboardOpen]);
+  if (isKeyboardOpen) return null;
+
+  return (
+    <>
+      <AppText
+        variant="caption"
+        tone="muted"
+        align="center"
+        maxFontSizeMultiplier={MOST_LABEL_GROWTH}
+        style={styles.disclaimer}
+      >
+        {[conversionNote, SHORT_DISCLAIMER].filter(Boolean).join('\n')}
+      </AppText>
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <ScrollView
+          ref={scroller}
+          role="tablist"
+          horizontal
+          showsHorizontalScrollIndicator={false}
+        >
+          {state.routes.map(({ key, name }, index) => {
+            const isCurrent = index === state.index;
+            const tone = isCurrent ? 'link' : 'muted';
+            return (
+              <Touchable
+                key={key}
+                role="tab"
+                label={name}
+                aria-selected={isCurrent}
+                style={[styles.tab, { width: tabWidth }]}
+                onPress={() => navigation.navigate(name)}
+              >
+                <View style={[styles.pill, isCurrent && styles.current]}>
+                  <Icon
+                    name={descriptors[key].options.icon}
+                    tone={tone}
+                    size={22}
+                  />
+                </View>
+                <AppText
+                  variant="tag"
+                  tone={tone}
+                  align="center"
+                  maxFontSizeMultiplier={MOST_LABEL_GROWTH}
+                >
+                  {name}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </ScrollView>
+      </View>
+    </>
+  );
+};
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  disclaimer: { paddingHorizontal: 8, paddingVertical: 5, fontSize: 11 },
+  bar: {
+    borderTopLeftRadius: 16,
+    borderTopRightRadius: 16,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  tab: { alignItems: 'center', gap: 3, paddingTop: 9, paddingBottom: 12 },
+  pill: {
+    paddingHorizontal: 15,
+    paddingVertical: 4,
+    borderRadius: 15,
+    backgroundColor: colors.card,
+  },
+  current: { backgroundColor: colors.tint },
+}));
+
+export default ReportTabBar;

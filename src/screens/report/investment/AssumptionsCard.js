@@ -1,0 +1,82 @@
+import { describeAssumptions } from '@gablewise/core/investmentText';
+import { useState } from 'react';
+import { Button, Card, Divider, SectionTitle } from '../../../components/kit';
+import AssumptionRow from './AssumptionRow';
+
+// The usual range of each; the field beside it takes any allowed value.
+const SLIDERS = {
+  downPaymentPct: { max: 100, step: 1 },
+  interestRatePct: { max: 15, step: 0.125 },
+  loanTermYears: { max: 40, step: 1 },
+  vacancyPct: { max: 30, step: 1 },
+  expensePct: { max: 80, step: 1 },
+};
+
+const HINTS = {
+  vacancyPct: 'Time without a tenant',
+  expensePct: 'Tax, insurance, upkeep; of rent',
+  appreciationPct: 'Growth in value each year',
+};
+
+const AssumptionsCard = ({ report, display, assumptions }) => {
+  // Remounting the rows drops whatever is half typed in them.
+  const [edition, setEdition] = useState(0);
+  const afresh = change => () => {
+    change();
+    setEdition(edition + 1);
+  };
+
+  const { askingPrice } = report.property;
+  const isAtAsking = report.assumptions.purchasePrice === askingPrice;
+  const rows = describeAssumptions(report, display);
+  const renderRow = ({ key, label, value, originalText }) => (
+    <AssumptionRow
+      key={key + edition}
+      name={key}
+      label={label}
+      savedValue={value}
+      hint={originalText ? `Yours; was ${originalText}` : HINTS[key]}
+      isUsers={Boolean(originalText)}
+      slider={SLIDERS[key]}
+      display={display}
+      assumptions={assumptions}
+    />
+  );
+
+  return (
+    <Card gap={6}>
+      <SectionTitle
+        icon="tune-variant"
+        title="Assumptions"
+        aside={
+          <Button
+            compact
+            kind="plain"
+            title="Reset"
+            onPress={afresh(assumptions.reset)}
+          />
+        }
+      />
+      {rows.filter(({ key }) => SLIDERS[key]).map(renderRow)}
+      <Divider />
+      {rows.filter(({ key }) => !SLIDERS[key]).map(renderRow)}
+      {askingPrice != null && (
+        <Button
+          compact
+          kind="tinted"
+          icon="tag-outline"
+          title={
+            isAtAsking
+              ? 'Buy at the estimate'
+              : `Buy at asking, ${display.money(askingPrice)}`
+          }
+          onPress={afresh(() =>
+            assumptions.save('purchasePrice', isAtAsking ? null : askingPrice),
+          )}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default AssumptionsCard;

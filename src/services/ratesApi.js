@@ -1,0 +1,3 @@
+export const createRatesApi = ({ request }) => ({
+  fetch: () => request('GET', '/rates'),
+});

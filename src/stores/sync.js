@@ -1,0 +1,160 @@
+import { singleFlight } from '@gablewise/core/singleFlight';
+import { createStore } from 'zustand/vanilla';
+import { canWork } from './conditionsStore';
+
+const EDIT_DELAY_MS = 1000;
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 30_000;
+
+const isQueued = share => share.status === 'queued';
+
+/**
+ * Keeps the phone and the server in step. One loop does it all in order, so a
+ * fetch never overtakes the edit or deletion that it should reflect.
+ */
+export const createSync = workspace => {
+  const {
+    conditions,
+    settings,
+    signal,
+    reports,
+    shares,
+    deletions,
+    cursors,
+    library,
+    drafts,
+    sending,
+    reportsApi,
+    ratesApi,
+  } = workspace;
+  let wantsChanges = false;
+  let retryMs = FIRST_RETRY_MS;
+  let retryTimer;
+  let editTimer;
+
+  // A refusal is final, so it leaves the queue like a success.
+  const unlessTemporary = error => {
+    if (error.isTemporary) throw error;
+  };
+
+  const pushDeletion = async id => {
+    await reportsApi.remove(id).catch(unlessTemporary);
+    await library.forget(id);
+    deletions.remove(id);
+  };
+
+  const pushEdits = async ({ id, edits }) => {
+    await reportsApi.edit(id, edits).catch(unlessTemporary);
+    if (reports.get(id)?.edits === edits)
+      reports.change(id, { hasUnsentEdits: false });
+  };
+
+  const adopt = report => {
+    library.adopt(report);
+    // The server may have finished an analysis that this phone gave up on.
+    const draft = drafts.get(report.id);
+    if (draft?.status === 'failed' && restsOn(report, draft))
+      drafts.finish(report.id);
+  };
+
+  const pullPage = async () => {
+    const page = await reportsApi.listChanges(cursors.get('reports')?.cursor);
+    workspace.onAccountSeen();
+    page.reports.forEach(adopt);
+    await Promise.allSettled(
+      page.deletedIds.filter(reports.get).map(library.forget),
+    );
+    cursors.put({ id: 'reports', cursor: page.cursor });
+    if (page.hasMore) return runNow();
+    const rates = await ratesApi.fetch();
+    if (!signal.aborted) settings.change({ rates });
+    wantsChanges = false;
+  };
+
+  const waitingTasks = () => [
+    ...deletions.all().map(
+      ({ id }) =>
+        () =>
+          pushDeletion(id),
+    ),
+    ...shares
+      .all()
+      .filter(isQueued)
+      .map(
+        ({ id }) =>
+          () =>
+            sending.push(id),
+      ),
+    ...reports
+      .all()
+      .filter(record => record.hasUnsentEdits)
+      .map(record => () => pushEdits(record)),
+    ...(wantsChanges ? [pullPage] : []),
+  ];
+
+  /** Resolves with the first error, if any: a task that fails blocks no other. */
+  const run = singleFlight(async () => {
+    clearTimeout(retryTimer);
+    const errors = [];
+    for (const task of waitingTasks()) {
+      if (signal.aborted || !conditions.getState().isOnline) return errors[0];
+      await task().catch(error => errors.push(error));
+    }
+    if (!signal.aborted && waitingTasks().length > 0) {
+      retryTimer = setTimeout(run, retryMs);
+      retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+    }
+    return errors[0];
+  });
+
+  const runNow = () => {
+    retryMs = FIRST_RETRY_MS;
+    run();
+  };
+
+  const refresh = () => {
+    wantsChanges = true;
+    retryMs = FIRST_RETRY_MS;
+    return run();
+  };
+
+  const whenAny = (collection, needsServer, act) =>
+    collection.subscribe((now, before) => {
+      if (
+        Object.values(now).some(
+          record =>
+            record !== before[record.id] &&
+            needsServer(record, before[record.id]),
+        )
+      )
+        act();
+    });
+
+  whenAny(deletions, () => true, runNow);
+  whenAny(
+    shares,
+    (share, before) => !before || share.isCancelling !== before.isCancelling,
+    runNow,
+  );
+  whenAny(
+    reports,
+    record => record.hasUnsentEdits,
+    () => {
+      clearTimeout(editTimer);
+      editTimer = setTimeout(runNow, EDIT_DELAY_MS);
+    },
+  );
+  const stopWatching = conditions.subscribe(
+    (now, before) => canWork(now) && !canWork(before) && refresh(),
+  );
+  signal.addEventListener('abort', () => {
+    stopWatching();
+    [retryTimer, editTimer].forEach(timer => clearTimeout(timer));
+  });
+  const store = createStore(() => ({
+    hasRun: Boolean(cursors.get('reports')),
+  }));
+  refresh().then(() => store.setState({ hasRun: true }));
+
+  return { ...store, refresh };
+};
