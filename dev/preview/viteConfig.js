@@ -1,0 +1,60 @@
+import { fileURLToPath } from 'node:url';
+import babel from '@babel/core';
+import react from '@vitejs/plugin-react';
+
+const inProject = path =>
+  fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+// Libraries ship their own browser builds as .web.js.
+const extensions = ['.web.mjs', '.web.js', '.mjs', '.js', '.json'];
+const moduleTypes = { '.js': 'jsx' };
+
+// React Native code keeps JSX in .js files, and its worklets need Babel.
+const reactNativeSyntax = {
+  name: 'react-native-syntax',
+  enforce: 'pre',
+  transform: {
+    filter: {
+      id: { include: /\.js$/, exclude: /node_modules|\/core\/[^/]+$/ },
+    },
+    handler: (code, filename) =>
+      babel.transformAsync(code, {
+        filename,
+        cwd: inProject(''),
+        configFile: false,
+        sourceMaps: true,
+        plugins: [
+          ['@babel/plugin-transform-react-jsx', { runtime: 'automatic' }],
+          'react-native-worklets/plugin',
+        ],
+      }),
+  },
+};
+
+export const viteConfig = ({ isRelease = false } = {}) => ({
+  configFile: false,
+  root: inProject('dev/web'),
+  cacheDir: inProject('node_modules/.vite'),
+  appType: 'mpa',
+  logLevel: 'warn',
+  plugins: [reactNativeSyntax, react()],
+  define: { global: 'globalThis', __DEV__: String(!isRelease) },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  build: {
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      input: [inProject('dev/web/index.html'), inProject('dev/web/app.html')],
+      moduleTypes,
+    },
+  },
+});
+
+/** Serves on loopback, with the API under /api on the same origin. */
+export const listenOptions = ({ serverUrl, port }) => ({
+  host: '127.0.0.1',
+  port,
+  proxy: {
+    '/api/': { target: serverUrl, rewrite: path => path.slice('/api'.length) },
+  },
+});
