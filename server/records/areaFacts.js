@@ -86,7 +86,10 @@ const hazardsFact = (row, isCounty) => {
     level: hazardLevel(row[kind]),
     summary: hazardSummary(row[kind], isCounty),
   }));
-  return fact(row, hazards, { area: row.area });
+  return fact(row, hazards, {
+    area: row.area,
+    ...(!isCounty && { isByPostalCode: true }),
+  });
 };
 
 /** Schools may come from several lists: all are named, with the oldest date. */

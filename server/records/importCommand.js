@@ -93,6 +93,9 @@ const run = async () => {
 try {
   console.log(await run());
 } catch (error) {
-  console.error(`${error.message}\nNothing was imported.`);
+  const cause = ['EPIPE', 'ECONNRESET'].includes(error.code)
+    ? 'The connection to the database was lost.'
+    : error.message;
+  console.error(`${cause}\nNothing was imported.`);
   process.exitCode = 1;
 }

@@ -24,6 +24,7 @@ const stage = async (client, { table, fields }, batches, constants) => {
   await client.query(`
     SET LOCAL work_mem = '64MB';
     SET LOCAL jit = off;
+    SET LOCAL default_statistics_target = 20;
     CREATE TEMPORARY TABLE incoming ON COMMIT DROP AS
     SELECT ${columnList(fields)} FROM ${table} WITH NO DATA`);
   const copy = client.query(copyFrom('COPY incoming FROM STDIN'));

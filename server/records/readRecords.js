@@ -21,10 +21,8 @@ const sizeOf = async file => {
 
 const searchForClue = async (file, table, habit) => {
   const used = [...table.columns.map(({ index }) => index), ...table.spread];
-  let row = 0;
-  for await (const { rows } of rowBatches(file, table.delimiter)) {
+  for await (const { rows } of rowBatches(file, table)) {
     for (const cells of rows) {
-      if (++row < table.rowsAbove) continue;
       for (const index of used) habit.learnFrom(tidy(cells[index]));
       if (habit.spelling) return;
     }
@@ -63,6 +61,7 @@ export const openRecords = async options => {
     decimalMark: createDecimalMark(),
   };
   const tally = new Tally();
+  tally.row = table.firstLine - 1;
   const readRow = createRowReader(table, context, tally);
   const gatherer = kind.createGatherer?.(context);
 
@@ -72,7 +71,7 @@ export const openRecords = async options => {
     for (let index = 0; index < rows.length;) {
       tally.row = rowsBefore + index + 1;
       try {
-        if (tally.row > table.rowsAbove) {
+        if (tally.row > table.firstLine || !table.hasHeader) {
           (gatherer ?? records).push(...readRow(rows[index]));
         }
         index += 1;
@@ -86,7 +85,7 @@ export const openRecords = async options => {
 
   async function* batches() {
     try {
-      for await (const batch of rowBatches(file, table.delimiter)) {
+      for await (const batch of rowBatches(file, table)) {
         yield await readBatch(batch.rows);
         onProgress?.({ rows: tally.row, fraction: batch.bytesRead / size });
       }

@@ -111,7 +111,7 @@ const plain = {
     otherName: optional('other name', text),
   },
   toRecords: ({ country, postalCode, ...row }) =>
-    scored({ ...row, areaKey: postalCode, area: `Postal code ${postalCode}` }),
+    scored({ ...row, areaKey: postalCode, area: `postal code ${postalCode}` }),
 };
 
 export const hazards = {

@@ -53,8 +53,12 @@ const storage = {
 };
 
 // A postal code has a row for each of its villages: its centre is their mean.
+// A file that names no county leaves the known one, which hazards depend on.
 const CENTRES = `
-  SELECT country, source, postal_code, mode() WITHIN GROUP (ORDER BY county_key),
+  SELECT country, source, postal_code,
+    coalesce(mode() WITHIN GROUP (ORDER BY county_key), (
+      SELECT county_key FROM places
+      WHERE (country, postal_code) = (incoming.country, incoming.postal_code))),
     avg(latitude::numeric), avg(longitude::numeric)
   FROM incoming GROUP BY country, source, postal_code`;
 

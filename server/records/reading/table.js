@@ -7,6 +7,7 @@ import { FileError } from './problems.js';
 const DELIMITERS = [',', '\t', ';', '|'];
 const HEADER_WITHIN_ROWS = 30;
 const HEADER_WITHIN_BYTES = 64 * 1024;
+const BATCH_BYTES = 256 * 1024;
 const MAX_ROW_BYTES = 1024 * 1024;
 export const MAX_CELL_LENGTH = 160;
 
@@ -32,10 +33,10 @@ const openCsv = (bytes, { delimiter, ...options }) =>
     () => {}, // Errors reach whoever reads the parser.
   );
 
-/** The file's rows, in batches so that no row pays for an await. */
-export async function* rowBatches(file, delimiter) {
-  const bytes = createReadStream(file);
-  const parser = openCsv(bytes, { delimiter });
+/** The rows from the header on, in batches so that no row pays for an await. */
+export async function* rowBatches(file, { delimiter, firstLine }) {
+  const bytes = createReadStream(file, { highWaterMark: BATCH_BYTES });
+  const parser = openCsv(bytes, { delimiter, from_line: firstLine });
   for await (const first of parser) {
     const rows = [first];
     while (parser.readableLength > 0) rows.push(parser.read());
@@ -46,10 +47,14 @@ export async function* rowBatches(file, delimiter) {
 const firstRows = (file, delimiter) =>
   openCsv(createReadStream(file, { end: HEADER_WITHIN_BYTES - 1 }), {
     delimiter,
+    info: true,
     skip_records_with_error: true,
   })
     .take(HEADER_WITHIN_ROWS)
-    .map(cells => cells.map(tidy))
+    .map(({ record, info }) => ({
+      cells: record.map(tidy),
+      lastLine: info.lines,
+    }))
     .toArray();
 
 const matchLayout = (layout, cells) => {
@@ -89,7 +94,7 @@ const explainMisfit = misfits => {
   if (!closest) return 'The file is empty.';
   const names = closest.lacking.map(column => `"${column.names[0]}"`);
   return closest.columns.length > 0
-    ? `The header in row ${closest.rowsAbove} has no column for ${names.join(', ')}. Is this the right kind of file?`
+    ? `The header in row ${closest.firstLine} has no column for ${names.join(', ')}. Is this the right kind of file?`
     : `Found no header with the columns ${names.join(', ')}. The file must be CSV text: unzip an archive, and save a workbook as CSV.`;
 };
 
@@ -100,11 +105,13 @@ const explainMisfit = misfits => {
 export const findTable = async (file, layouts) => {
   const misfits = [];
   for (const delimiter of DELIMITERS) {
-    for (const [index, cells] of (await firstRows(file, delimiter)).entries()) {
+    const rows = await firstRows(file, delimiter);
+    for (const [index, { cells }] of rows.entries()) {
       for (const layout of cells.some(Boolean) ? layouts : []) {
         const match = matchLayout(layout, cells);
-        const rowsAbove = match.hasHeader ? index + 1 : 0;
-        const table = { ...match, delimiter, rowsAbove };
+        const above = match.hasHeader ? rows[index - 1] : null;
+        const firstLine = (above?.lastLine ?? 0) + 1;
+        const table = { ...match, delimiter, firstLine };
         if (table.fits) {
           refuseTwins(table);
           return table;

@@ -57,8 +57,9 @@ test("FEMA's table of census tracts is refused", async () => {
 test('hazards by postal code claim no rank among US counties', async () => {
   const country = 'NZ';
   await load('hazards', ['postcode,date,flood', '610,2026,70'], { country });
-  const [flood] = (await factsOf('0610', { country })).hazards.value;
-  assert.equal(flood.summary, 'This postal code scores 70 out of 100.');
+  const { value, source } = (await factsOf('0610', { country })).hazards;
+  assert.equal(source.isByPostalCode, true);
+  assert.equal(value[0].summary, 'This postal code scores 70 out of 100.');
 });
 
 test('places of another country are left out, and repeats are averaged', async () => {
@@ -69,6 +70,13 @@ test('places of another country are left out, and repeats are averaged', async (
     (await stored('places')).map(({ latitude }) => latitude),
     [47.5],
   );
+});
+
+test('places without counties keep the counties already known', async () => {
+  await load('places', PLACES);
+  await load('places', ['zip,lat,lon', '00418,47.1,(120.6)']);
+  const [place] = await stored('places');
+  assert.deepEqual([place.county_key, place.longitude], ['WA-099', -120.6]);
 });
 
 test('schools are the nearest three of each level within ten miles', async () => {
