@@ -17,13 +17,14 @@ const decimalMarkIn = text => {
 export const createDecimalMark = () =>
   new Habit(decimalMarkIn, 'Write thousands as 1234, or decimals as 1.2340.');
 
-const typed = text => parseTypedNumber(text, ANY_SIZE).value;
+const typed = text =>
+  parseTypedNumber(text.replace(ACCOUNTING_MINUS, '-$1$2'), ANY_SIZE).value;
 
 const spelled = (text, { min, max }, decimalMark) => {
   const [, whole, mark, rest, suffix] = EITHER_WAY.exec(text) ?? [];
   if (!mark) {
     if (PLAIN.test(text)) return Number(text.replace(',', '.'));
-    return typed(text.replace(ACCOUNTING_MINUS, '-$1$2'));
+    return typed(text);
   }
   const small = typed(`${whole}.${rest}0${suffix}`);
   const large = typed(`${whole}${rest}${suffix}`);

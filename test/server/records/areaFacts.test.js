@@ -74,9 +74,9 @@ test('places of another country are left out, and repeats are averaged', async (
 
 test('places without counties keep the counties already known', async () => {
   await load('places', PLACES);
-  await load('places', ['zip,lat,lon', '00418,47.1,(120.6)']);
+  await load('places', ['zip,lat,lon', '00418,47.1,(120.625)']);
   const [place] = await stored('places');
-  assert.deepEqual([place.county_key, place.longitude], ['WA-099', -120.6]);
+  assert.deepEqual([place.county_key, place.longitude], ['WA-099', -120.625]);
 });
 
 test('schools are the nearest three of each level within ten miles', async () => {
