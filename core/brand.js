@@ -26,6 +26,7 @@ export const LIGHT_COLORS = {
   dangerFill: '#FEE2E2',
   neutral: '#475569',
   neutralFill: '#E9EEF5',
+  amber: '#F5B01B',
   home: '#D97706',
   homeRange: '#FDE0B0',
 };
@@ -51,6 +52,7 @@ export const DARK_COLORS = {
   dangerFill: '#4A2630',
   neutral: '#CBD5E1',
   neutralFill: '#334155',
+  amber: '#FBBF24',
   home: '#F59E0B',
   homeRange: '#5F4B25',
 };

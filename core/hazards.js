@@ -48,11 +48,15 @@ export const describeHazards = ({ hazards, sources }) =>
       };
     });
 
-export const describeHazardSource = source =>
-  `${describeSource(source)} ${
-    isEstimate(source)
-      ? 'No official record backs these scores.'
-      : `A score ranks ${source.area} among US counties and does not describe this lot.`
-  }`;
+const scopeOf = source => {
+  if (isEstimate(source)) return 'No official record backs these scores.';
+  return source.isByPostalCode
+    ? 'A score describes the postal code, not this lot.'
+    : `A score ranks ${source.area} among US counties and does not describe this lot.`;
+};
 
-export const hazardNotice = source => (isEstimate(source) ? null : FEMA_NOTICE);
+export const describeHazardSource = source =>
+  `${describeSource(source)} ${scopeOf(source)}`;
+
+export const hazardNotice = source =>
+  isEstimate(source) || source.isByPostalCode ? null : FEMA_NOTICE;

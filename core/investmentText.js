@@ -13,6 +13,12 @@ export const RETURN_PART_LABELS = {
   appreciation: 'Appreciation',
 };
 
+export const RETURN_PART_TONES = {
+  cashFlow: 'amber',
+  loanPaidDown: 'accent',
+  appreciation: 'good',
+};
+
 export const RETURN_CHART_NOTE =
   'Running totals. Cash flow counts the closing costs.';
 
@@ -79,20 +85,39 @@ export const describeReturns = (returns, display) => [
   },
 ];
 
-/** Rows of [label, amount]; the last one is the total. */
-export const cashFlowRows = returns => [
-  ['Rent', returns.monthlyRent],
-  ['Vacancy', -returns.monthlyVacancy],
-  ['Tax, insurance and upkeep', -returns.monthlyExpenses],
-  ['Mortgage payment', -returns.monthlyPayment],
-  ['Cash flow', returns.monthlyCashFlow],
-];
+// To the cent where there is room, so that the rows visibly add up.
+const MOST_WITH_CENTS = 20_000;
 
-export const cashToCloseRows = returns => [
-  ['Down payment', returns.downPayment],
-  [`Closing costs (${CLOSING_COST_PCT}%)`, returns.closingCosts],
-  ['Cash to close', returns.cashToClose],
-];
+const sumOf = (rows, display, digits) =>
+  Object.entries(rows).map(([label, amount]) => ({
+    label,
+    amount,
+    text: display.money(amount, { digits }),
+  }));
+
+/** Rows of {label, amount, text}; the last one is the total. */
+export const cashFlowRows = (returns, display) =>
+  sumOf(
+    {
+      Rent: returns.monthlyRent,
+      Vacancy: -returns.monthlyVacancy,
+      'Tax, insurance and upkeep': -returns.monthlyExpenses,
+      'Mortgage payment': -returns.monthlyPayment,
+      'Cash flow': returns.monthlyCashFlow,
+    },
+    display,
+    returns.monthlyRent * display.rate < MOST_WITH_CENTS ? 2 : 0,
+  );
+
+export const cashToCloseRows = (returns, display) =>
+  sumOf(
+    {
+      'Down payment': returns.downPayment,
+      [`Closing costs (${CLOSING_COST_PCT}%)`]: returns.closingCosts,
+      'Cash to close': returns.cashToClose,
+    },
+    display,
+  );
 
 export const describeRentSource = source => {
   const method =

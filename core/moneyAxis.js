@@ -2,6 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { formatCompactMoney } from './format.js';
 
 const LABEL_CHARACTER_WIDTH = 7;
+const TICKS = 4;
 const YEAR_LABEL_HEIGHT = 26;
 
 /** A chart's vertical axis, with ticks that are round in the display's currency. */
@@ -10,8 +11,8 @@ export const layOutMoneyAxis = ({ domain, display, height, top = 8 }) => {
   const axis = scaleLinear(
     domain.map(value => value * display.rate),
     [bottom, top],
-  ).nice(5);
-  const valueTicks = axis.ticks(5).map(value => ({
+  ).nice(TICKS);
+  const valueTicks = axis.ticks(TICKS).map(value => ({
     y: axis(value),
     label: formatCompactMoney(value, display.currency),
   }));

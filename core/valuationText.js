@@ -27,10 +27,10 @@ const stepText = (kind, { property, keyMetrics }, display) => {
       return ['Market change since those sales', 'From the value index'];
     case 'size':
       return [
-        fromSales ? 'Size, rooms, age and lot' : 'Size',
+        fromSales ? 'Size, rooms and features' : 'Size',
         sqft
           ? `${sqftIsEstimate ? 'An estimated ' : ''}${display.area(sqft)} against a typical ${display.area(valuation.typicalSqft)}`
-          : 'No floor area given',
+          : 'Without a floor area',
       ];
     case 'condition':
       return [

@@ -54,21 +54,25 @@ const partsOf = (section, context) => {
   return parts.map(part => ({ ...part, title: section.title }));
 };
 
-export const drawSections = (doc, context) => {
-  const measure = block => block(doc, contentWidth(doc));
+const measure = (doc, block) => block(doc, contentWidth(doc));
+
+export const layOutSections = async (doc, context) => {
   const parts = SECTIONS.flatMap(section => partsOf(section, context)).map(
-    part => ({ ...part, ...measure(part.block) }),
+    part => ({ ...part, ...measure(doc, part.block) }),
   );
-  const pages = paginate(parts, {
+  return paginate(parts, {
     pageHeight: doc.page.height - MARGINS.top - MARGINS.bottom,
     continuedHeight: 22,
   });
+};
 
+export const drawSections = (doc, pages) => {
   for (const page of pages) {
     doc.addPage();
     const { title, opensSection } = page[0].part;
     if (!opensSection) {
       measure(
+        doc,
         text(`${title}, continued`, TYPE.heading, { color: 'muted' }),
       ).draw(MARGINS.side, MARGINS.top);
     }

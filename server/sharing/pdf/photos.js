@@ -1,12 +1,11 @@
-import { ROOM_LABELS } from '@gablewise/core/labels';
-import pLimit from 'p-limit';
+import { photosByRoom } from '@gablewise/core/photosByRoom';
+
 import sharp from 'sharp';
 import { canvas } from './layout.js';
 
 // With fonts and drawing, these keep the file under 5 MB.
 const COVER_BYTES = 700_000;
 const GALLERY_BYTES = 3_800_000;
-const PHOTOS_AT_ONCE = 8;
 
 export const JPEG_QUALITY = 76;
 
@@ -23,25 +22,28 @@ const shrink = async (jpeg, edge, mostBytes) => {
     : shrink(small, Math.round(edge * 0.8), mostBytes);
 };
 
-/** Each photo by its id, embedded once however often it is shown. */
-export const openPictures = async (doc, photos, readPhoto) =>
-  new Map(
-    await pLimit(PHOTOS_AT_ONCE).map(photos, async ({ id }, index) => {
-      const jpeg = await shrink(
-        await readPhoto(id),
-        printedEdge(index),
-        index === 0 ? COVER_BYTES : GALLERY_BYTES / photos.length,
-      );
-      return [id, doc.openImage(jpeg)];
-    }),
-  );
+/**
+ * Each photo by its id, embedded once however often it is shown. They can be
+ * laid out at once, while sharp works, and drawn when `shrunk` resolves.
+ */
+export const openPictures = async (doc, photos, readPhoto) => {
+  const jpegs = await Promise.all(photos.map(({ id }) => readPhoto(id)));
+  const pictures = new Map(photos.map(({ id }) => [id, {}]));
+  const embed = async ({ id }, index) => {
+    const mostBytes = index === 0 ? COVER_BYTES : GALLERY_BYTES / photos.length;
+    pictures.get(id).image = doc.openImage(
+      await shrink(jpegs[index], printedEdge(index), mostBytes),
+    );
+  };
+  return { pictures, shrunk: Promise.all(photos.map(embed)) };
+};
 
-export const picture = (image, height, radius = 7) =>
+export const picture = (opened, height, radius = 7) =>
   canvas(height, (doc, width) =>
     doc
       .roundedRect(0, 0, width, height, radius)
       .clip()
-      .image(image, 0, 0, {
+      .image(opened.image, 0, 0, {
         cover: [width, height],
         align: 'center',
         valign: 'center',
@@ -50,6 +52,6 @@ export const picture = (image, height, radius = 7) =>
 
 /** The photos room by room, with the numbers that findings refer to. */
 export const numberByRoom = photos =>
-  Object.keys(ROOM_LABELS)
-    .flatMap(room => photos.filter(photo => photo.room === room))
+  photosByRoom(photos)
+    .flatMap(room => room.photos)
     .map((photo, index) => ({ ...photo, caption: `Photo ${index + 1}` }));

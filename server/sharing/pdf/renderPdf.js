@@ -3,7 +3,7 @@ import { createDisplay } from '@gablewise/core/display';
 import { fullAddress } from '@gablewise/core/property';
 import PDFDocument from 'pdfkit';
 import { drawCover } from './cover.js';
-import { drawSections } from './drawSections.js';
+import { drawSections, layOutSections } from './drawSections.js';
 import { FONTS } from './fonts.js';
 import { drawPageFrames } from './pageFrame.js';
 import { openPictures } from './photos.js';
@@ -28,13 +28,19 @@ export const renderPdf = async (snapshot, readPhoto) => {
       CreationDate: new Date(preparedAt),
     },
   });
+  const { pictures, shrunk } = await openPictures(
+    doc,
+    report.photos,
+    readPhoto,
+  );
   const context = {
     ...snapshot,
     display: createDisplay(snapshot.display),
-    pictures: await openPictures(doc, report.photos, readPhoto),
+    pictures,
   };
+  const [pages] = await Promise.all([layOutSections(doc, context), shrunk]);
   drawCover(doc, context);
-  drawSections(doc, context);
+  drawSections(doc, pages);
   drawPageFrames(doc, context);
   doc.end();
   return buffer(doc);

@@ -2,6 +2,7 @@ import { LIGHT_COLORS as COLORS } from '@gablewise/core/brand';
 import { formatNumber } from '@gablewise/core/format';
 import { PROPERTY_TYPE_LABELS } from '@gablewise/core/labels';
 import { PROPERTY_NUMBERS } from '@gablewise/core/property';
+import { layOutRangeBar } from '@gablewise/core/rangeBar';
 import { compareAsking, rangeLabel } from '@gablewise/core/valuationText';
 import { box, canvas, row, rule, snug, space, stack } from './layout.js';
 import { chip, line, rightText } from './parts.js';
@@ -9,18 +10,16 @@ import { stressedText, text, TYPE } from './text.js';
 
 const BAR_INSET = 6;
 
-/** The range on a track that stretches to take in an asking price outside it. */
 const rangeBar = ({ keyMetrics, property: { askingPrice } }, display) => {
-  const { estimatedValue, valueLow, valueHigh } = keyMetrics;
-  const least = Math.min(valueLow, askingPrice ?? valueLow);
-  const spread = Math.max(valueHigh, askingPrice ?? valueHigh) - least;
+  const { start, end, estimate, asking } = layOutRangeBar(
+    keyMetrics,
+    askingPrice,
+  );
   const middle = askingPrice ? 21 : 7;
 
   return canvas(middle + 7, (doc, width) => {
-    const x = value =>
-      BAR_INSET +
-      (width - 2 * BAR_INSET) * (spread ? (value - least) / spread : 0.5);
-    const [left, right] = [x(valueLow) - BAR_INSET, x(valueHigh) + BAR_INSET];
+    const x = share => BAR_INSET + (width - 2 * BAR_INSET) * share;
+    const [left, right] = [x(start) - BAR_INSET, x(end) + BAR_INSET];
     const glow = doc
       .linearGradient(left, 0, right, 0)
       .stop(0, COLORS.accent)
@@ -29,15 +28,15 @@ const rangeBar = ({ keyMetrics, property: { askingPrice } }, display) => {
     doc.roundedRect(left, middle - 3.5, right - left, 7, 3.5).fill(glow);
     doc
       .lineWidth(2.5)
-      .circle(x(estimatedValue), middle, 5.5)
+      .circle(x(estimate), middle, 5.5)
       .fillAndStroke(COLORS.card, COLORS.button);
     if (!askingPrice) return;
 
-    doc.roundedRect(x(askingPrice) - 1, middle - 8, 2, 16, 1).fill(COLORS.text);
+    doc.roundedRect(x(asking) - 1, middle - 8, 2, 16, 1).fill(COLORS.text);
     const label = text(`Asking ${display.money(askingPrice)}`, TYPE.label, {
       color: 'text',
     })(doc, width);
-    const labelX = x(askingPrice) - label.naturalWidth / 2;
+    const labelX = x(asking) - label.naturalWidth / 2;
     label.draw(Math.max(0, Math.min(labelX, width - label.naturalWidth)), 0);
   });
 };

@@ -7,6 +7,7 @@ import {
   describeRentSource,
   RETURN_CHART_NOTE,
   RETURN_PART_LABELS,
+  RETURN_PART_TONES,
 } from '@gablewise/core/investmentText';
 import { layOutReturnChart } from '@gablewise/core/returnChart';
 import { dot, drawAxes, drawCentered, legend } from '../chartParts.js';
@@ -24,21 +25,14 @@ import {
 import { text, TYPE } from '../text.js';
 
 const CHART_HEIGHT = 160;
-const PART_COLORS = {
-  cashFlow: 'home',
-  loanPaidDown: 'accent',
-  appreciation: 'good',
-};
 
 const table = (title, rows) => stack(list(subheading(title), rows, 4.5));
 
-const sumTable = (title, rows, display) => {
-  const [totalLabel, total] = rows.at(-1);
+const sumTable = (title, rows) => {
+  const total = rows.at(-1);
   return table(title, [
-    ...rows
-      .slice(0, -1)
-      .map(([label, amount]) => amountRow(text(label), display.money(amount))),
-    totalRow(totalLabel, display.money(total), lossColor(total)),
+    ...rows.slice(0, -1).map(entry => amountRow(text(entry.label), entry.text)),
+    totalRow(total.label, total.text, lossColor(total.amount)),
   ]);
 };
 
@@ -68,7 +62,7 @@ const returnChart = (years, display) =>
     for (const bar of chart.bars.filter(({ height }) => height > 0)) {
       doc
         .rect(bar.x, bar.y, bar.width, bar.height)
-        .fill(COLORS[PART_COLORS[bar.part]]);
+        .fill(COLORS[RETURN_PART_TONES[bar.part]]);
     }
     rule('muted')(doc, width - left).draw(left, chart.zeroY);
     chart.yearTicks.forEach(({ x }, index) =>
@@ -98,8 +92,8 @@ export const investment = ({ report, display }) => {
           [
             stack(
               [
-                sumTable('Each month', cashFlowRows(returns), display),
-                sumTable('To buy', cashToCloseRows(returns), display),
+                sumTable('Each month', cashFlowRows(returns, display)),
+                sumTable('To buy', cashToCloseRows(returns, display)),
               ],
               12,
             ),
@@ -119,7 +113,7 @@ export const investment = ({ report, display }) => {
             returnChart(returns.years, display),
             legend(
               Object.entries(RETURN_PART_LABELS).map(([part, label]) => [
-                dot(PART_COLORS[part]),
+                dot(RETURN_PART_TONES[part]),
                 label,
               ]),
             ),
