@@ -11,6 +11,8 @@ import { clamp } from './statistics.js';
 
 const WORTH_OF_A_CONDITION_POINT = 0.025;
 const SIGNIFICANT_FIGURES = 3;
+// What a floor area that is guessed a quarter too large does to a value.
+const GUESSED_AREA_ERROR = sizeEffect(TYPICAL_SQFT * 1.25);
 const ORDINARY_SQFT = [TYPICAL_SQFT / 2.5, TYPICAL_SQFT * 2.5];
 
 const estimateFromIndex = (index, property, sqft) => {
@@ -30,15 +32,21 @@ const estimateFromIndex = (index, property, sqft) => {
   };
 };
 
-const estimateFromModel = ({ estimatedValue, valueLow, valueHigh }) => {
+const estimateFromModel = (
+  property,
+  { estimatedValue, valueLow, valueHigh },
+) => {
   if (!(estimatedValue > 0)) return null;
   const ratioOf = bound => (bound > 0 ? bound / estimatedValue : 1);
   return {
     method: 'model',
     factors: { model: estimatedValue },
-    range: widerOf(
-      rangeOfRatios(ratioOf(valueLow), ratioOf(valueHigh)),
-      roughRange({ knowsArea: false }),
+    range: widen(
+      widerOf(
+        rangeOfRatios(ratioOf(valueLow), ratioOf(valueHigh)),
+        roughRange({ knowsArea: false }),
+      ),
+      property.sqft ? 0 : GUESSED_AREA_ERROR ** 2,
     ),
     source: null,
   };
@@ -100,7 +108,7 @@ export const createValuer = (evidence, now) => {
           fromRecords(property, property.sqft ?? judgement.sqft ?? null),
           judgement.conditionScore,
         )
-      : estimateFromModel(judgement);
+      : estimateFromModel(property, judgement);
     return estimate && present(estimate);
   };
 };
