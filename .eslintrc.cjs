@@ -24,6 +24,7 @@ const noDeviceLibrary = ban('Import this only in src/services/device/.', [
   'react-native-blob-util',
   'react-native-image-picker',
   'react-native-keychain',
+  'react-native-localize',
   'react-native-pdf',
   'react-native-permissions',
   'react-native-share',

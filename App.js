@@ -22,6 +22,8 @@ const App = ({ services }) => {
 
   const chosen = useStore(stores.settings, settings => settings.theme);
   const system = useColorScheme();
+  // The keyboard and the system's own sheets follow the choice too.
+  useEffect(() => services.setColorScheme(chosen), [services, chosen]);
   const theme = THEMES[chosen] ?? THEMES[system] ?? THEMES.light;
 
   return (

@@ -17,6 +17,7 @@ import { linkRoutes } from './sharing/linkRoutes.js';
 import { sharingRoutes } from './sharing/routes.js';
 
 const MAX_JSON_BYTES = 64 * 1024;
+const CLOSING_GRACE_MS = 3000;
 const OPEN_ROUTES = [publicRoutes, signInRoutes, linkRoutes];
 const SIGNED_IN_ROUTES = [
   accountRoutes,
@@ -44,7 +45,14 @@ export const buildApp = async ({
   const db = openDatabase(databaseUrl);
   const jobs = await startJobs(db, app.log);
   const context = { ...handedIn, db, jobs, log: app.log };
-  app.addHook('preClose', () => jobs.stop());
+  app.addHook('preClose', async () => {
+    await jobs.stop();
+    // A kept-alive connection would hold the stop for over a minute.
+    setTimeout(
+      () => app.server.closeAllConnections(),
+      CLOSING_GRACE_MS,
+    ).unref();
+  });
   app.addHook('onClose', () => db.end());
   await startBackgroundWork(context);
 

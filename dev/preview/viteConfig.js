@@ -40,6 +40,8 @@ export const viteConfig = ({ isRelease = false } = {}) => ({
   plugins: [reactNativeSyntax, react()],
   define: { global: 'globalThis', __DEV__: String(!isRelease) },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  // Reads a CommonJS library's default export as Metro does, not as Node does.
+  legacy: { inconsistentCjsInterop: true },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   build: {
     chunkSizeWarningLimit: Infinity,

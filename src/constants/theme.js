@@ -33,7 +33,6 @@ const FIXED_COLORS = {
   black: '#000000',
   glass: 'rgba(255, 255, 255, 0.18)',
   scrim: 'rgba(15, 23, 42, 0.68)',
-  amber: '#F5B01B',
 };
 
 const createTheme = (isDark, colors, shadows) => ({

@@ -32,6 +32,7 @@ export const useReportList = (query, sortBy) => {
   const all = useMemo(
     () =>
       Object.values(records)
+        .reverse()
         .map(record => ({
           record,
           key: SORT_KEYS[sortBy](record, rates) ?? -Number.MAX_VALUE,

@@ -1,5 +1,6 @@
 import { singleFlight } from '@gablewise/core/singleFlight';
 import { createStore } from 'zustand/vanilla';
+import { restsOn } from '../utils/reportRecord';
 import { canWork } from './conditionsStore';
 
 const EDIT_DELAY_MS = 1000;

@@ -30,6 +30,10 @@ export const createBrowserServices = async () => ({
     shareLink: ({ message, url }) =>
       ask('Share', SharePrompt, { message, url }),
   },
+  setColorScheme: theme => {
+    document.documentElement.style.colorScheme =
+      theme === 'system' ? 'light dark' : theme;
+  },
   permissions,
   connection,
   gallery,

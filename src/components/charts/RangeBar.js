@@ -1,3 +1,4 @@
+import { layOutRangeBar } from '@gablewise/core/rangeBar';
 import { rangeLabel } from '@gablewise/core/valuationText';
 import { StyleSheet } from 'react-native';
 import Svg, {
@@ -13,28 +14,19 @@ import { AppText, Measured, Row, Stack } from '../kit';
 
 const HEIGHT = 24;
 const MIDDLE = HEIGHT / 2;
-// The share of the width given to an asking price that lies outside the range.
-const OVERHANG = 0.14;
-
-const layOut = ({ valueLow, valueHigh, estimatedValue }, askingPrice) => {
-  const isBelow = askingPrice != null && askingPrice < valueLow;
-  const isAbove = askingPrice > valueHigh;
-  const start = isBelow ? OVERHANG : 0;
-  const end = isAbove ? 1 - OVERHANG : 1;
-  const place = value =>
-    start + ((end - start) * (value - valueLow)) / (valueHigh - valueLow);
-  return {
-    start,
-    end,
-    estimate: place(estimatedValue),
-    asking: isBelow || isAbove ? Number(isAbove) : place(askingPrice),
-  };
-};
+const LONGEST_END_LABEL = 10;
 
 const RangeBar = ({ keyMetrics, askingPrice, display }) => {
   const { colors } = useTheme();
   const id = useSvgId();
-  const { start, end, estimate, asking } = layOut(keyMetrics, askingPrice);
+  const { start, end, estimate, asking } = layOutRangeBar(
+    keyMetrics,
+    askingPrice,
+  );
+  const isRoomy =
+    display.money(keyMetrics.valueHigh).length <=
+    LONGEST_END_LABEL * (end - start);
+  const endLabel = isRoomy ? display.money : display.compactMoney;
 
   const draw = ({ width }) => (
     <Svg width={width} height={HEIGHT}>
@@ -114,9 +106,9 @@ const RangeBar = ({ keyMetrics, askingPrice, display }) => {
         }}
       >
         {[
-          display.money(keyMetrics.valueLow),
+          endLabel(keyMetrics.valueLow),
           rangeLabel(keyMetrics),
-          display.money(keyMetrics.valueHigh),
+          endLabel(keyMetrics.valueHigh),
         ].map((text, index) => (
           <AppText key={index} variant="caption" tone="muted">
             {text}

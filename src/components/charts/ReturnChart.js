@@ -1,4 +1,7 @@
-import { RETURN_PART_LABELS } from '@gablewise/core/investmentText';
+import {
+  RETURN_PART_LABELS,
+  RETURN_PART_TONES,
+} from '@gablewise/core/investmentText';
 import { layOutReturnChart } from '@gablewise/core/returnChart';
 import { StyleSheet } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
@@ -7,15 +10,10 @@ import { Measured, Stack } from '../kit';
 import ChartAxes from './ChartAxes';
 import Legend from './Legend';
 
-const PART_TONES = {
-  cashFlow: 'amber',
-  loanPaidDown: 'accent',
-  appreciation: 'good',
-};
 const PARTS = Object.entries(RETURN_PART_LABELS);
 const LEGEND = PARTS.map(([part, label]) => ({
   label,
-  tone: PART_TONES[part],
+  tone: RETURN_PART_TONES[part],
 }));
 
 const ReturnChart = ({ years, display }) => {
@@ -35,7 +33,7 @@ const ReturnChart = ({ years, display }) => {
             key={part + year}
             {...box}
             rx={3}
-            fill={colors[PART_TONES[part]]}
+            fill={colors[RETURN_PART_TONES[part]]}
             stroke={colors.card}
           />
         ))}

@@ -15,7 +15,7 @@ const ValueSlider = ({
   onRelease,
 }) => {
   const { colors } = useTheme();
-  // The slider also reports values that it is given, which are not the user's moves.
+  // A screen reader moves the slider without ever holding it.
   const isHeld = useRef(false);
   const shown = Math.min(value, max);
   // Native sliders hold 32-bit floats.

@@ -15,7 +15,7 @@ const STREET_WIDTH = 400;
 // Left edge, width and height. The tall ones stand in front and have a window.
 const HOUSES = [
   [-6, 62, 62],
-  [58, 64, 84],
+  [58, 64, 78],
   [126, 56, 56],
   [184, 74, 96],
   [262, 58, 64],

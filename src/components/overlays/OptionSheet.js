@@ -20,6 +20,9 @@ const OptionSheet = ({
   const [query, setQuery] = useState('');
   const isLong = options.length > MOST_WITHOUT_SEARCH;
   const isMatch = matcherFor(query);
+  const chosenFirst = [...options].sort(
+    (a, b) => (b.value === value) - (a.value === value),
+  );
 
   const renderOption = option => (
     <ListRow
@@ -49,7 +52,7 @@ const OptionSheet = ({
           <>
             <SearchField label="Search" value={query} onChangeText={setQuery} />
             <FlatList
-              data={options.filter(option =>
+              data={chosenFirst.filter(option =>
                 isMatch(
                   fold(
                     `${option.title} ${option.value} ${option.detail ?? ''}`,

@@ -1,23 +1,17 @@
-import { ScrollView, StyleSheet } from 'react-native';
-import { COLUMN } from '../../constants/theme';
+import { StyleSheet } from 'react-native';
 import { FadeIn } from '../kit';
+import FormScroll from '../layout/FormScroll';
 
 const TabPage = ({ hero, children, ...props }) => (
-  <ScrollView
-    tabIndex={0}
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={styles.column}
-    {...props}
-  >
+  <FormScroll {...props}>
     {hero}
     <FadeIn style={[styles.content, hero && styles.overHero]}>
       {children}
     </FadeIn>
-  </ScrollView>
+  </FormScroll>
 );
 
 const styles = StyleSheet.create({
-  column: { ...COLUMN, flexGrow: 1 },
   content: { flexGrow: 1, gap: 12, padding: 16 },
   overHero: { marginTop: -40, paddingTop: 0 },
 });

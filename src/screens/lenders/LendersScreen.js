@@ -1,11 +1,5 @@
 import { countOf } from '@gablewise/core/format';
-import {
-  AppText,
-  Button,
-  EmptyState,
-  Icon,
-  RuledCard,
-} from '../../components/kit';
+import { AppText, Button, EmptyState, RuledCard } from '../../components/kit';
 import Page from '../../components/layout/Page';
 import PageHeader from '../../components/layout/PageHeader';
 import { useLenders } from '../../hooks/useLenders';
@@ -44,8 +38,8 @@ const LendersScreen = ({ navigation }) => {
         <RuledCard key={lender.id}>
           <LenderRow
             lender={lender}
-            label={`Edit ${lender.name}`}
-            trailing={<Icon name="pencil-outline" tone="muted" />}
+            action="Edit"
+            icon="pencil-outline"
             onPress={() => navigation.navigate('LenderEdit', { lender })}
           />
           {lender.note ? (

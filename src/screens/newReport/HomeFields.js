@@ -40,7 +40,7 @@ const HomeFields = ({ form: { field, values } }) => (
     />
     <AppText variant="caption" tone="muted">
       The floor area narrows the estimate most. The asking price is only
-      compared with the result, and never sways it.
+      compared with the result.
     </AppText>
   </Card>
 );

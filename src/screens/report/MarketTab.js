@@ -24,10 +24,12 @@ const TrendCard = ({
   const label = `Prices in ${property.postalCode}`;
   const hasTrend = Boolean(marketInsight?.trend);
   const credits = [
-    hasTrend && `Prices: ${describeSource(sources.marketInsight)}`,
-    sources.daysOnMarket &&
-      `Days on market: ${describeSource(sources.daysOnMarket)}`,
-  ].filter(Boolean);
+    ...new Set(
+      [hasTrend && sources.marketInsight, sources.daysOnMarket]
+        .filter(Boolean)
+        .map(describeSource),
+    ),
+  ];
   const daysDetail = `The area's median${isEstimate(sources.daysOnMarket) ? ' (Estimate)' : ''}`;
 
   return (

@@ -1,4 +1,5 @@
 import { ROOM_LABELS } from '@gablewise/core/labels';
+import { photosByRoom } from '@gablewise/core/photosByRoom';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText, IconButton, Measured, Row } from '../../components/kit';
@@ -8,7 +9,6 @@ import Zoomable, { toggledZoom } from '../../components/photos/Zoomable';
 import { FindingChip } from '../../components/report';
 import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { useReport } from '../../hooks/useReport';
-import { photosByRoom } from '../../utils/photosByRoom';
 import ReportPhoto from '../common/ReportPhoto';
 
 const PhotoViewerScreen = ({ route }) => {

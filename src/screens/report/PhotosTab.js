@@ -1,15 +1,10 @@
 import { countOf } from '@gablewise/core/format';
+import { photosByRoom } from '@gablewise/core/photosByRoom';
 import { describeSource } from '@gablewise/core/sourceText';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Row, SectionTitle, Stack } from '../../components/kit';
-import {
-  FindingChip,
-  Headline,
-  SourceNote,
-  TabPage,
-} from '../../components/report';
+import { Headline, SourceNote, TabPage } from '../../components/report';
 import { useOpenReport } from '../../hooks/useOpenReport';
-import { photosByRoom } from '../../utils/photosByRoom';
 import PhotoLink from './PhotoLink';
 
 const WORST_FIRST = ['concern', 'check', 'strength'];
@@ -42,9 +37,11 @@ const PhotosTab = () => {
               ofRoom.length > 1 ? styles.half : styles.whole,
             ]}
           >
-            <PhotoLink photoId={id} style={styles.photo}>
-              {worstFindingOf(id) && <FindingChip kind={worstFindingOf(id)} />}
-            </PhotoLink>
+            <PhotoLink
+              photoId={id}
+              finding={worstFindingOf(id)}
+              style={styles.photo}
+            />
           </Stack>
         ))}
       </Row>

@@ -1,38 +1,25 @@
 import { fullAddress, localityLine } from '@gablewise/core/property';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Button, IconButton, Row, Stack } from '../../components/kit';
-import Overlay from '../../components/overlays/Overlay';
 import { COLUMN } from '../../constants/theme';
 import { titleOf } from '../../utils/reportRecord';
 import { makeStyles } from '../../utils/theming';
-import DeleteReportDialog from './DeleteReportDialog';
-import DiscardChangesDialog from './DiscardChangesDialog';
-import RenameDialog from './RenameDialog';
-import ReportMenu from './ReportMenu';
-import ReportNotice from './ReportNotice';
-import SendSheet from './sending/SendSheet';
 
-const PANELS = {
-  menu: ['Report actions', ReportMenu],
-  send: ['Send to lender', SendSheet],
-  rename: ['Rename report', RenameDialog],
-  delete: ['Delete this report?', DeleteReportDialog],
-  discard: ['Discard your changes?', DiscardChangesDialog],
-};
+const NARROW_SCREEN = 350;
 
-const ReportHeader = ({ record }) => {
+const ReportHeader = ({ record, onOpen }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  // A panel hides under a screen that it opened, and is there again on return.
-  const isFocused = useIsFocused();
-  const [panel, setPanel] = useState(null);
-  const [title, Panel] = PANELS[panel] ?? [];
-  const close = () => setPanel(null);
+  const { width, fontScale } = useWindowDimensions();
   const describePlace = record.edits.title ? fullAddress : localityLine;
+  const send = {
+    icon: 'send',
+    label: 'Send to lender',
+    onPress: () => onOpen('send'),
+  };
 
   return (
     <View style={[styles.header, { paddingTop: top }]}>
@@ -52,30 +39,17 @@ const ReportHeader = ({ record }) => {
             {describePlace(record.summary.property)}
           </AppText>
         </Stack>
-        <Button
-          compact
-          icon="send"
-          title="Send"
-          label="Send to lender"
-          onPress={() => setPanel('send')}
-        />
+        {width / fontScale < NARROW_SCREEN ? (
+          <IconButton tone="onButton" fill="button" {...send} />
+        ) : (
+          <Button compact title="Send" {...send} />
+        )}
         <IconButton
           icon="dots-vertical"
           label="More actions"
-          onPress={() => setPanel('menu')}
+          onPress={() => onOpen('menu')}
         />
       </Row>
-      <ReportNotice record={record} onOpen={setPanel} />
-      {Panel && isFocused && (
-        <Overlay label={title} onClose={close}>
-          <Panel
-            title={title}
-            record={record}
-            onOpen={setPanel}
-            onClose={close}
-          />
-        </Overlay>
-      )}
     </View>
   );
 };

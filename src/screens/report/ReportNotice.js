@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button } from '../../components/kit';
 import { COLUMN } from '../../constants/theme';
+import { useOpenReport } from '../../hooks/useOpenReport';
+import { useRecord } from '../../hooks/useReport';
 import { useShares } from '../../hooks/useShares';
 import { isGenerating } from '../../utils/reportRecord';
 import { resumeDraft } from '../common/openReport';
@@ -26,18 +28,20 @@ const draftNotice = record => {
 };
 
 /** The one thing about this report that most needs the user: a send or an edit. */
-const ReportNotice = ({ record, onOpen }) => {
+const ReportNotice = () => {
+  const { report, openPanel } = useOpenReport();
+  const record = useRecord(report.id);
   const navigation = useNavigation();
   const {
     queued: [waiting],
     newlyFailed: [failed],
-  } = useShares(record.id);
-  if (!failed && !waiting && !record.draft) return null;
+  } = useShares(report.id);
+  if (!failed && !waiting && !record?.draft) return null;
 
   const action = (title, onPress) => (
     <Button compact kind="plain" title={title} onPress={onPress} />
   );
-  const seeSends = action('See sends', () => onOpen('send'));
+  const seeSends = action('See sends', () => openPanel('send'));
   return (
     <View style={styles.notice}>
       {failed && (
@@ -64,7 +68,7 @@ const ReportNotice = ({ record, onOpen }) => {
             resumeDraft(navigation, record),
           )}
           {!isGenerating(record) &&
-            action('Discard changes', () => onOpen('discard'))}
+            action('Discard changes', () => openPanel('discard'))}
         </Banner>
       )}
     </View>
@@ -72,7 +76,7 @@ const ReportNotice = ({ record, onOpen }) => {
 };
 
 const styles = StyleSheet.create({
-  notice: { ...COLUMN, paddingHorizontal: 16, paddingBottom: 10 },
+  notice: { ...COLUMN, paddingHorizontal: 16, paddingTop: 8 },
 });
 
 export default ReportNotice;

@@ -5,6 +5,7 @@ import { AppText, Icon, Touchable } from '../../components/kit';
 import { useOpenReport } from '../../hooks/useOpenReport';
 import { useIsKeyboardOpen } from '../../utils/keyboard';
 import { makeStyles } from '../../utils/theming';
+import ReportNotice from './ReportNotice';
 
 const LEAST_TAB_WIDTH = 82;
 const MOST_LABEL_GROWTH = 1.4;
@@ -33,6 +34,7 @@ const ReportTabBar = ({ state, descriptors, navigation, insets }) => {
 
   return (
     <>
+      <ReportNotice />
       <AppText
         variant="caption"
         tone="muted"

@@ -45,6 +45,11 @@ const nextStepOf = ({ status, property, photos }) => {
     : 'Ready to generate';
 };
 
+const LONGEST_PRICE = 11;
+
+const priceOf = (value, { money, compactMoney }) =>
+  money(value).length > LONGEST_PRICE ? compactMoney(value) : money(value);
+
 const ReportCard = ({ record }) => {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -84,8 +89,8 @@ const ReportCard = ({ record }) => {
         <Stack gap={2} align="flex-start">
           {summary ? (
             <Row gap={6} wrap style={styles.price}>
-              <AppText variant="figure" tone="accent">
-                {display.money(summary.keyMetrics.estimatedValue)}
+              <AppText variant="figure" tone="button">
+                {priceOf(summary.keyMetrics.estimatedValue, display)}
               </AppText>
               <Chip title="Estimate" />
             </Row>

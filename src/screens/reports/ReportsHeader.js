@@ -27,7 +27,7 @@ const tally = records => {
     ready && `${formatNumber(ready)} ready`,
     drafts && countOf(drafts, 'draft'),
   ];
-  return parts.filter(Boolean).join(' · ') || 'Know a home before you offer';
+  return parts.filter(Boolean).join(' · ') || 'Start your first one';
 };
 
 const ReportsHeader = ({ records, sortBy, onSort }) => {

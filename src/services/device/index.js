@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import CameraView from './CameraView';
 import { createConnection } from './connection';
 import { files } from './files';
@@ -20,6 +21,8 @@ export const createDeviceServices = ({
   serverUrl,
   region: readRegion(),
   now: () => new Date(),
+  setColorScheme: theme =>
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   storage,
   keychain,
   googleSignIn: createGoogleSignIn({

@@ -14,7 +14,7 @@ const SLIDERS = {
 
 const HINTS = {
   vacancyPct: 'Time without a tenant',
-  expensePct: 'Tax, insurance, upkeep; of rent',
+  expensePct: 'Rent spent on tax, insurance, upkeep',
   appreciationPct: 'Growth in value each year',
 };
 

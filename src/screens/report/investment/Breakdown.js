@@ -11,13 +11,13 @@ import { toneOfSign } from '../../../utils/theming';
 
 const Breakdown = ({ returns, display }) => {
   const renderSum = (rows, totalTone) =>
-    rows.map(([label, amount], index) => {
+    rows.map(({ label, text }, index) => {
       const isTotal = index === rows.length - 1;
       return (
         <FigureRow
           key={label}
           label={label}
-          figure={display.money(amount)}
+          figure={text}
           isTotal={isTotal}
           tone={isTotal ? totalTone : 'text'}
         />
@@ -28,10 +28,13 @@ const Breakdown = ({ returns, display }) => {
   return (
     <>
       <RuledCard icon="cash-sync" title="Each month">
-        {renderSum(cashFlowRows(returns), toneOfSign(returns.monthlyCashFlow))}
+        {renderSum(
+          cashFlowRows(returns, display),
+          toneOfSign(returns.monthlyCashFlow),
+        )}
       </RuledCard>
       <RuledCard icon="key-variant" title="To buy it">
-        {renderSum(cashToCloseRows(returns), 'link')}
+        {renderSum(cashToCloseRows(returns, display), 'link')}
       </RuledCard>
       <RuledCard icon="chart-bar" title="Year by year">
         <ReturnChart years={returns.years} display={display} />

@@ -9,14 +9,16 @@ import { Headline } from '../../../components/report';
 import { useLiveReturns } from '../../../hooks/useAssumptions';
 import { makeStyles, toneOfSign } from '../../../utils/theming';
 
-const ReturnTile = memo(({ label, text, aside, explanation, isLoss }) => (
-  <Card accessible gap={2} style={useStyles().tile}>
+const LONGEST_HALF_TILE = 9;
+
+const ReturnTile = memo(({ label, text, aside, explanation, tone, isWide }) => (
+  <Card accessible gap={2} style={useStyles()[isWide ? 'wideTile' : 'tile']}>
     <AppText variant="tag" tone="muted">
       {label}
     </AppText>
     <AppText
-      variant={text.length > 8 ? 'section' : 'title'}
-      tone={isLoss ? 'danger' : 'text'}
+      variant={text.length > 7 && !isWide ? 'figure' : 'title'}
+      tone={tone}
     >
       {text}
     </AppText>
@@ -71,12 +73,12 @@ const ReturnSummary = ({ report, display, dragged }) => {
           ))}
         </View>
         <AppText variant="caption" tone="muted">
-          {`Rent ${money(monthlyRent)}, less mortgage ${money(monthlyPayment)},\nexpenses ${money(monthlyExpenses)} and vacancy ${money(monthlyVacancy)}`}
+          {`Rent ${money(monthlyRent)}, less mortgage ${money(monthlyPayment)}, expenses ${money(monthlyExpenses)} and vacancy ${money(monthlyVacancy)}`}
         </AppText>
       </Card>
       <Row gap={12} align="stretch" wrap>
         {describeReturns(returns, display).map(
-          ({ value, aside, ...figure }) => {
+          ({ value, aside, ...figure }, index) => {
             const original = typed.find(
               ({ label }) => label === figure.label,
             )?.originalText;
@@ -85,7 +87,8 @@ const ReturnSummary = ({ report, display, dragged }) => {
                 key={figure.label}
                 {...figure}
                 aside={original ? `Yours; was ${original}` : aside}
-                isLoss={value < 0}
+                tone={value < 0 || index > 1 ? toneOfSign(value) : 'text'}
+                isWide={money(monthlyRent).length > LONGEST_HALF_TILE}
               />
             );
           },
@@ -97,6 +100,7 @@ const ReturnSummary = ({ report, display, dragged }) => {
 
 const useStyles = makeStyles(({ colors }) => ({
   tile: { flexGrow: 1, flexBasis: '45%', padding: 14, paddingRight: 8 },
+  wideTile: { width: '100%' },
   bar: {
     flexDirection: 'row',
     gap: 2,

@@ -1,7 +1,7 @@
 import { LINK_DAYS } from '@gablewise/core/limits';
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { AppText, Button, Icon, ListRow, Row } from '../../../components/kit';
+import { AppText, Button, ListRow, Row } from '../../../components/kit';
 import Sheet from '../../../components/overlays/Sheet';
 import { useLenders } from '../../../hooks/useLenders';
 import { useShareLink } from '../../../hooks/useShareLink';
@@ -36,8 +36,8 @@ const SendSheet = ({ title, record: { id }, onClose }) => {
         <LenderRow
           key={lender.id}
           lender={lender}
-          label={`Send to ${lender.name}`}
-          trailing={<Icon name="send" tone="link" />}
+          action="Send"
+          icon="send"
           onPress={() => sendTo(lender)}
         />
       ))}
