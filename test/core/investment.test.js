@@ -119,8 +119,8 @@ test('no allowed or half-typed input puts NaN or Infinity on the screen', () => 
       assertAllFinite([
         describeReturns(returns, display),
         describeAssumptions(report, display),
-        cashFlowRows(returns),
-        cashToCloseRows(returns),
+        cashFlowRows(returns, display),
+        cashToCloseRows(returns, display),
         layOutReturnChart({
           years: returns.years,
           display,

@@ -1,0 +1,20 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { chromium } from 'playwright-core';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const launchChromium = () => {
+  const onPath = process.env.PATH.split(path.delimiter).flatMap(folder =>
+    NAMES.map(name => path.join(folder, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
+  if (!executablePath)
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.',
+    );
+  return chromium.launch({
+    executablePath,
+    args: ['--font-render-hinting=none'],
+  });
+};
