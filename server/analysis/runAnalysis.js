@@ -1,5 +1,5 @@
-import pLimit from 'p-limit';
 import sharp from 'sharp';
+import { inImageQueue } from '../imageWork.js';
 import { photoPath } from '../reports/photoKeys.js';
 import { findPhotos } from '../reports/photos.js';
 import { isoDay } from '../time.js';
@@ -10,16 +10,13 @@ import { validateReply } from './reply.js';
 
 const MODEL_PHOTO_EDGE = 768;
 
-// Shared by all analyses, so that only a few whole photos are in memory.
-const fewAtOnce = pLimit(8);
-
 export const shrinkForModel = async jpeg => {
   const { data, info } = await sharp(jpeg)
     .resize(MODEL_PHOTO_EDGE, MODEL_PHOTO_EDGE, {
       fit: 'inside',
       withoutEnlargement: true,
     })
-    .jpeg()
+    .jpeg({ optimiseCoding: false })
     .toBuffer({ resolveWithObject: true });
   return { jpeg: data, width: info.width, height: info.height };
 };
@@ -28,7 +25,7 @@ const analyze = async ({ db, storage, model, now }, job, input, signal) => {
   // The asking price would anchor the estimate, so nothing below receives it.
   const { askingPrice, ...property } = input.property;
   const uploads = await findPhotos(db, job.reportId, input.photoIds);
-  const photos = await fewAtOnce.map(uploads, async ({ id }) =>
+  const photos = await inImageQueue.map(uploads, async ({ id }) =>
     shrinkForModel(await storage.read(photoPath(job, id))),
   );
   const reply = validateReply(

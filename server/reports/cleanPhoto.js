@@ -27,7 +27,8 @@ export const cleanPhoto = async bytes => {
       withoutEnlargement: true,
     })
     .flatten({ background: 'white' })
-    .jpeg({ quality: PHOTO_QUALITY * 100 })
+    // Optimised coding saves a few percent, but holds the whole picture in memory.
+    .jpeg({ quality: PHOTO_QUALITY * 100, optimiseCoding: false })
     .toBuffer({ resolveWithObject: true })
     .catch(refuseAsDamaged);
   return { jpeg: data, width: info.width, height: info.height };

@@ -3,6 +3,7 @@ import multipart from '@fastify/multipart';
 import { MAX_PHOTO_BYTES, MAX_PHOTOS } from '@gablewise/core/limits';
 import { z } from 'zod';
 import { spendAllowance } from '../accounts/allowances.js';
+import { inImageQueue } from '../imageWork.js';
 import { Problem } from '../problems.js';
 import { reportParams, reportRef, uuid } from '../routeSchemas.js';
 import { cleanPhoto } from './cleanPhoto.js';
@@ -47,7 +48,12 @@ export const photoRoutes = async (app, { context }) => {
       const ref = reportRef(request);
       await spendAllowance(context.db, ref.userId, 'uploads', context.now());
       const { photoId, bytes } = await readUpload(request);
-      await storePhoto(context, ref, photoId, await cleanPhoto(bytes));
+      await storePhoto(
+        context,
+        ref,
+        photoId,
+        await inImageQueue(cleanPhoto, bytes),
+      );
       return { remoteKey: remoteKeyOf(ref.reportId, photoId) };
     },
   );

@@ -1,7 +1,7 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { capRateOf, dateOf, searchTextOf } from '../utils/reportRecord';
-import { fold, matcherFor } from '../utils/search';
+import { matcherFor } from '../utils/search';
 import { useSetting, useWorkspace } from './useStores';
 
 const SORT_KEYS = {
@@ -13,21 +13,12 @@ const SORT_KEYS = {
   capRate: capRateOf,
 };
 
-// Folding is the cost of a search, so each version of a record is folded once.
-const foldedTexts = new WeakMap();
-const foldedTextOf = record => {
-  if (!foldedTexts.has(record))
-    foldedTexts.set(record, fold(searchTextOf(record)));
-  return foldedTexts.get(record);
-};
-
 /** All reports in order, highest or newest first, and those that match the query. */
 export const useReportList = (query, sortBy) => {
   const { reports, sync } = useWorkspace();
   const records = useStore(reports);
   const isRestoring = useStore(sync, ({ hasRun }) => !hasRun);
   const rates = useSetting('rates');
-  const settledQuery = useDeferredValue(query.trim());
 
   const all = useMemo(
     () =>
@@ -42,11 +33,9 @@ export const useReportList = (query, sortBy) => {
     [records, rates, sortBy],
   );
   const matches = useMemo(() => {
-    const isMatch = matcherFor(settledQuery);
-    return settledQuery
-      ? all.filter(record => isMatch(foldedTextOf(record)))
-      : all;
-  }, [all, settledQuery]);
+    const isMatch = matcherFor(query);
+    return query ? all.filter(record => isMatch(searchTextOf(record))) : all;
+  }, [all, query]);
 
   return { all, matches, isRestoring };
 };

@@ -1,7 +1,24 @@
 import { countOf } from '@gablewise/core/format';
 import { PARALLEL_UPLOADS, UPLOAD_RETRIES } from '@gablewise/core/limits';
 import pLimit from 'p-limit';
+
 import { withRetries } from './withRetries';
+
+const HEAD_START_MS = 120;
+
+// Uploads that start together end together and leave the line idle. So each
+// waits until the one before has sent its bytes, or has had a head start.
+const createTurns = () => {
+  let previous = null;
+  return async () => {
+    const before = previous;
+    let pass;
+    previous = new Promise(resolve => (pass = resolve));
+    await before;
+    setTimeout(pass, HEAD_START_MS);
+    return pass;
+  };
+};
 
 /** Sends each photo of a draft that is not on the server yet. */
 export const uploadPhotos = async (
@@ -11,6 +28,7 @@ export const uploadPhotos = async (
 ) => {
   const { photos } = drafts.get(id);
   const errors = [];
+  const takeTurn = createTurns();
 
   const mark = (photoId, changes) =>
     signal.aborted ||
@@ -23,6 +41,7 @@ export const uploadPhotos = async (
     });
 
   const send = async photoId => {
+    const passTurn = await takeTurn();
     const post = async () =>
       reportsApi.uploadPhoto(
         id,
@@ -30,7 +49,10 @@ export const uploadPhotos = async (
         await photoFiles.formPart(id, photoId),
         {
           signal,
-          onProgress: share => onProgress(photoId, share),
+          onProgress: share => {
+            if (share === 1) passTurn();
+            onProgress(photoId, share);
+          },
         },
       );
     onProgress(photoId, 0);

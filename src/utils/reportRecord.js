@@ -1,6 +1,7 @@
 import { returnsOf } from '@gablewise/core/investment';
 import { fullAddress, streetLine } from '@gablewise/core/property';
 import { shallow } from 'zustand/shallow';
+import { fold } from './search';
 
 // A record is the small part of a report that the list needs:
 //   draft    work in progress: {status, form, property, photos, errorMessage}
@@ -28,6 +29,7 @@ export const summarize = ({
   const { street, unit, city, region, postalCode } = property;
   return {
     property: { street, unit, city, region, postalCode },
+    searchText: fold(fullAddress(property)),
     currency,
     analyzedAt,
     coverId: photos[0].id,
@@ -64,5 +66,7 @@ export const coverIdOf = ({ summary, draft }) =>
 export const capRateOf = ({ summary, edits }) =>
   summary && returnsOf(summary, edits.assumptions)?.capRatePct;
 
-export const searchTextOf = record =>
-  `${titleOf(record)} ${fullAddress(addressOf(record))}`;
+export const searchTextOf = ({ summary, draft, edits }) => {
+  const address = summary?.searchText ?? fold(fullAddress(draft.form));
+  return edits.title ? `${address} ${fold(edits.title)}` : address;
+};

@@ -70,7 +70,7 @@ const ReportsScreen = ({ navigation }) => {
         data={matches}
         renderItem={renderCard}
         initialNumToRender={6}
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         refreshing={isRefreshing}
         onRefresh={refresh}
