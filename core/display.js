@@ -21,6 +21,12 @@ const exchangeRate = (rates, from, to) =>
     ? rates.rates[to] / rates.rates[from]
     : null;
 
+// A figure that was rounded must not gain precision from an exchange rate.
+const figuresOf = value =>
+  Number.isInteger(value)
+    ? Math.max(3, String(Math.abs(value)).replace(/0+$/, '').length)
+    : Infinity;
+
 /**
  * Shows a report's figures (its own currency, square feet, miles) in the
  * user's units. `rates` is {asOf, source, rates: {USD: 1.18, EUR: 1}}; with no
@@ -31,14 +37,22 @@ export const createDisplay = ({ reportCurrency, units, currency, rates }) => {
   const foundRate = exchangeRate(rates, reportCurrency, currency);
   const rate = foundRate ?? 1;
   const shownCurrency = foundRate ? currency : reportCurrency;
+  const convert = value =>
+    Number((value * rate).toPrecision(Math.min(15, figuresOf(value))));
+  // Asking for digits asks for the exact sum.
   const money = (value, options) =>
-    formatMoney(value * rate, shownCurrency, options);
+    formatMoney(
+      options?.digits == null ? convert(value) : value * rate,
+      shownCurrency,
+      options,
+    );
   const shownRate = formatNumber(Number(rate.toPrecision(5)), 10);
 
   return {
     currency: shownCurrency,
     symbol: currencySymbol(shownCurrency),
     rate,
+    convert,
     areaUnit,
     perSqft,
     money,

@@ -22,7 +22,9 @@ export const RETURN_PART_TONES = {
 export const RETURN_CHART_NOTE =
   'Running totals. Cash flow counts the closing costs.';
 
-export const formatAssumption = (key, value, display) => {
+const NO_FIGURE = 'none';
+
+const formatAssumption = (key, value, display) => {
   if (key === 'loanTermYears') return countOf(value, 'year');
   return key.endsWith('Pct')
     ? `${formatNumber(value, 3)}%`
@@ -38,7 +40,7 @@ export const describeAssumptions = (report, display) => {
   return Object.entries(ASSUMPTIONS).map(([key, { label }]) => {
     const value = report.assumptions[key] ?? defaults[key];
     const inWords = figure =>
-      figure == null ? 'none' : formatAssumption(key, figure, display);
+      figure == null ? NO_FIGURE : formatAssumption(key, figure, display);
     const isUsers = !(key in DEFAULT_FINANCING) && value !== defaults[key];
     return {
       key,
@@ -88,7 +90,7 @@ export const describeReturns = (returns, display) => [
 // To the cent where there is room, so that the rows visibly add up.
 const MOST_WITH_CENTS = 20_000;
 
-const sumOf = (rows, display, digits) =>
+const sumOf = (rows, display, digits = 0) =>
   Object.entries(rows).map(([label, amount]) => ({
     label,
     amount,
@@ -119,12 +121,16 @@ export const cashToCloseRows = (returns, display) =>
     display,
   );
 
-export const describeRentSource = source => {
-  const method =
-    'Returns hold the rent flat and come before income tax and selling costs.';
-  if (!source) return method;
-  const scaling = isEstimate(source)
-    ? ''
-    : " The area's rent, scaled for size.";
-  return `Rent: ${describeSource(source)}${scaling} ${method}`;
-};
+export const describeInvestmentSources = ({ sources, marketInsight }) =>
+  [
+    sources.investment && `Rent: ${describeSource(sources.investment)}`,
+    !isEstimate(sources.investment) && "It is the area's, scaled for size.",
+    marketInsight?.trend &&
+      `Appreciation is the last year's change: ${describeSource(sources.marketInsight)}`,
+    'Returns hold the rent flat and come before income tax and selling costs.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+export const markAsUsers = originalText =>
+  originalText === NO_FIGURE ? 'Your figure' : `Yours; was ${originalText}`;

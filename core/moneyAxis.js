@@ -11,7 +11,7 @@ export const layOutMoneyAxis = ({ domain, display, height, top = 8 }) => {
   const axis = scaleLinear(
     domain.map(value => value * display.rate),
     [bottom, top],
-  ).nice(TICKS);
+  ).nice(2 * TICKS);
   const valueTicks = axis.ticks(TICKS).map(value => ({
     y: axis(value),
     label: formatCompactMoney(value, display.currency),

@@ -27,3 +27,13 @@ export const postalKey = (country, text) => {
 
 export const isPostalKey = (country, key) =>
   (ZIP_COUNTRIES.includes(country) ? /^\d{5}$/ : /^[A-Z0-9]{2,10}$/).test(key);
+
+/** A person who types four digits of a ZIP code has left one out, not lost a zero. */
+export const isTypedPostalCode = (country, text) =>
+  ZIP_COUNTRIES.includes(country)
+    ? /^\d{5}([\s–-]*\d{4})?$/.test(text)
+    : isPostalKey(country, postalKey(country, text));
+
+/** The postal code as it names an area: without a ZIP's last four. */
+export const postalArea = ({ country, postalCode }) =>
+  ZIP_COUNTRIES.includes(country) ? postalKey(country, postalCode) : postalCode;

@@ -15,7 +15,7 @@ export const PRIVACY_SECTIONS = [
     title: 'Who receives it',
     points: [
       "The AI model's operator receives the photos, address and home details in order to analyze them. It never receives your name or the asking price.",
-      `Lenders you choose, and anyone who has a report's link, can see its photos and financial figures for ${LINK_DAYS} days. Lenders also see your name and email.`,
+      `Lenders you choose, and anyone who has a report's link, can see its photos, its financial figures and your name and email for ${LINK_DAYS} days.`,
       'Our mail provider carries those emails, and Google confirms who you are at sign-in.',
       'Nothing is sold, and there is no advertising or tracking.',
     ],

@@ -7,7 +7,7 @@ import {
   requiredLine,
 } from './fields.js';
 import { PROPERTY_TYPE_LABELS } from './labels.js';
-import { isPostalKey, postalKey } from './postalCode.js';
+import { isTypedPostalCode } from './postalCode.js';
 
 export const PROPERTY_NUMBERS = {
   beds: { label: 'Beds', min: 0, max: 30, integer: true },
@@ -41,7 +41,7 @@ export const propertySchema = z
   })
   .refine(
     ({ country, postalCode }) =>
-      postalCode === '' || isPostalKey(country, postalKey(country, postalCode)),
+      postalCode === '' || isTypedPostalCode(country, postalCode),
     { path: ['postalCode'], error: 'Check the postal code.' },
   );
 
@@ -60,3 +60,9 @@ export const localityLine = property =>
 
 export const fullAddress = property =>
   `${streetLine(property)}, ${localityLine(property)}`;
+
+/** The line under a report's title, which does not repeat it. */
+export const placeLine = (title, property) =>
+  title === streetLine(property)
+    ? localityLine(property)
+    : fullAddress(property);

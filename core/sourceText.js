@@ -1,4 +1,5 @@
 import { formatDate, formatMonth } from './format.js';
+import { postalArea } from './postalCode.js';
 
 export const isEstimate = source => source?.kind !== 'records';
 
@@ -9,4 +10,4 @@ export const describeSource = source =>
     : `${source.name}, to ${formatMonth(source.asOf)}.`;
 
 export const describeSchoolSource = ({ property, sources }) =>
-  `${describeSource(sources.schools)} Distances are straight lines from the center of ${property.postalCode}, not from this home.`;
+  `${describeSource(sources.schools)} Distances are straight lines from the center of ${postalArea(property)}, not from this home.`;

@@ -13,7 +13,9 @@ const tidy = (text, unit) => {
     .join('\\s*');
   return text
     .toLowerCase()
+    .replace(/sf$|ft[²2]$/, 'sqft')
     .replace(new RegExp(unitPattern), '')
+    .replace(/ ?½$|[ -]1\/2$/, '.5')
     .replace(/[−–]/, '-')
     .replace(/(\d)[\s'’](?=\d{3}(\D|$))/g, '$1')
     .replace(/(^|\D)\s+|\s+(?=\D|$)/g, '$1');

@@ -1,4 +1,5 @@
 import { countOf, formatMoney, formatPercent } from './format.js';
+import { postalArea } from './postalCode.js';
 import { changePct } from './market.js';
 import { describeSource } from './sourceText.js';
 
@@ -18,7 +19,7 @@ const stepText = (kind, { property, keyMetrics }, display) => {
   switch (kind) {
     case 'typical':
       return [
-        `Typical home in ${property.postalCode}`,
+        `Typical ${fromSales ? 'sale' : 'home'} in ${postalArea(property)}`,
         fromSales
           ? `From ${countOf(valuation.salesCount, 'recorded sale')}`
           : 'From the value index',
@@ -42,7 +43,7 @@ const stepText = (kind, { property, keyMetrics }, display) => {
     default:
       return [
         'Judged from the photos and address',
-        `No current price records for ${property.postalCode}`,
+        `No current price records for ${postalArea(property)}`,
       ];
   }
 };
@@ -52,9 +53,9 @@ export const describeSteps = (report, display) => {
   let total = 0;
   return report.keyMetrics.valuation.steps.map(({ kind, amount }, index) => {
     // Rounding the running total keeps converted steps adding up.
-    const before = Math.round(total * display.rate);
+    const before = Math.round(display.convert(total));
     total += amount;
-    const shown = Math.round(total * display.rate) - before;
+    const shown = Math.round(display.convert(total)) - before;
     const [label, detail] = stepText(kind, report, display);
     const amountText = formatMoney(shown, display.currency, {
       signed: index > 0,
@@ -63,13 +64,17 @@ export const describeSteps = (report, display) => {
   });
 };
 
+const describeRange = ({ valuation, sqftIsEstimate }) => {
+  if (valuation.coveragePct)
+    return 'The range is sized from errors on past sales, to hold eight prices in ten.';
+  return valuation.method === 'sales' && !sqftIsEstimate
+    ? 'Too few of these sales are like this home in type or size, so the value and range are a rough guide.'
+    : 'The range is a rough guide, not measured against sales.';
+};
+
 /** The value's source, and what its range does and does not claim. */
 export const describeEvidence = ({ keyMetrics, sources }) =>
-  `${describeSource(sources.keyMetrics)} ${
-    keyMetrics.valuation.coveragePct
-      ? 'Eight in ten past sales fell inside a range this wide.'
-      : 'The range is a rough guide, not measured against sales.'
-  }`;
+  `${describeSource(sources.keyMetrics)} ${describeRange(keyMetrics)}`;
 
 export const rangeLabel = ({ valuation }) =>
   valuation.coveragePct ? 'Likely range' : 'Rough range';

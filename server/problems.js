@@ -45,11 +45,11 @@ export class Problem extends Error {
   }
 }
 
-// Our own rules speak in sentences; zod's need the name of the field.
+// Our own rules speak in sentences; zod's messages are not fit to show.
 const describeIssue = ({ instancePath, message }) =>
   message.endsWith('.')
     ? message
-    : `${instancePath.slice(1).replaceAll('/', '.') || 'body'}: ${message}.`;
+    : `The request's ${instancePath.slice(1).replaceAll('/', '.') || 'body'} is missing or not valid.`;
 
 const asProblem = error => {
   if (error instanceof Problem) return error;

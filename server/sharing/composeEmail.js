@@ -1,13 +1,14 @@
+import { isDeepStrictEqual } from 'node:util';
 import { createDisplay } from '@gablewise/core/display';
 import { formatDate } from '@gablewise/core/format';
-import { returnsOf } from '@gablewise/core/investment';
+import { DEFAULT_FINANCING, returnsOf } from '@gablewise/core/investment';
 import {
   describeAssumptions,
   describeReturns,
 } from '@gablewise/core/investmentText';
 import { LINK_DAYS } from '@gablewise/core/limits';
 import { DISCLAIMER } from '@gablewise/core/notices';
-import { fullAddress } from '@gablewise/core/property';
+import { fullAddress, placeLine } from '@gablewise/core/property';
 import { describeEvidence, rangeLabel } from '@gablewise/core/valuationText';
 import { loadTemplate } from '../templates.js';
 
@@ -16,20 +17,34 @@ const fillHtml = loadTemplate(new URL('email.hbs', import.meta.url));
 const figuresOf = ({ report, sender }, display) => {
   const { keyMetrics, property } = report;
   const returns = returnsOf(report);
-  const typed = describeAssumptions(report, display)
+  const assumptions = describeAssumptions(report, display);
+  const typed = assumptions
     .filter(({ originalText }) => originalText)
     .map(({ label, text, originalText }) => ({
       label,
       text,
-      note: `Entered by ${sender.name}; the report's own figure is ${originalText}`,
+      note: `Entered by ${sender.name} (original: ${originalText})`,
     }));
-  const computed = (returns ? describeReturns(returns, display) : [])
-    .filter(({ label }) => !typed.some(figure => figure.label === label))
-    .map(({ label, text, aside }) => ({
-      label: `${label} (Estimate)`,
+  const isEdited = !isDeepStrictEqual(returns, returnsOf(report, {}));
+  const [rent, ...ratios] = returns ? describeReturns(returns, display) : [];
+  const isRentTyped = typed.some(({ label }) => label === rent?.label);
+  const computed = [
+    rent &&
+      !isRentTyped && { label: `${rent.label} (Estimate)`, text: rent.text },
+    ...ratios.map(({ label, text, aside }) => ({
+      label: `${label} (${isEdited ? "sender's assumptions" : 'Estimate'})`,
       text,
       note: aside,
-    }));
+    })),
+    returns && {
+      label: 'Assumptions',
+      text: isEdited ? `Set by ${sender.name}` : 'Standard',
+      note: assumptions
+        .filter(({ key }) => key in DEFAULT_FINANCING)
+        .map(({ label, text }) => `${label} ${text}`)
+        .join(' · '),
+    },
+  ];
 
   return [
     {
@@ -85,7 +100,7 @@ export const composeEmail = (recipient, { snapshot, url, expiresAt }) => {
     greeting: `Hello ${recipient.name},`,
     intro: `${sender.name} (${sender.email}) has sent you a property report.`,
     title: report.title,
-    address: fullAddress(report.property),
+    address: placeLine(report.title, report.property),
     value: display.money(report.keyMetrics.estimatedValue),
     figures: figuresOf(snapshot, display),
     url,
@@ -99,7 +114,7 @@ export const composeEmail = (recipient, { snapshot, url, expiresAt }) => {
     fromName: `${sender.name} via Gablewise`,
     to: { name: recipient.name, address: recipient.email },
     replyTo: { name: sender.name, address: sender.email },
-    subject: `Property report: ${content.address}`,
+    subject: `Property report: ${fullAddress(report.property)}`,
     text: asText(content),
     html: fillHtml(content),
   };

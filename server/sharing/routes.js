@@ -54,7 +54,7 @@ export const sharingRoutes = async (app, { context }) => {
 
   app.post(
     '/reports/:id/link',
-    { schema: { params, body: viewSchema } },
+    { schema: { params, body: z.preprocess(view => view ?? {}, viewSchema) } },
     request => {
       const { user } = request.session;
       return asUser(db, user.id, async client => {

@@ -31,13 +31,15 @@ const describeSales = (priced, index) => {
     priced[0].sale.soldOn,
   );
   if (!index) return source;
-  const by = `brought forward by ${index.source}`;
-  return index.asOf > source.asOf
-    ? recordsSource(
-        [`${source.name} to ${formatMonth(source.asOf)}, ${by}`],
-        index.asOf,
-      )
-    : recordsSource([`${source.name}, ${by}`], source.asOf);
+  const months = new Set(
+    [priced.at(-1).sale.soldOn, source.asOf].map(formatMonth),
+  );
+  return recordsSource(
+    [
+      `${source.name} of ${[...months].join(' to ')}, brought forward by ${index.source}`,
+    ],
+    index.asOf,
+  );
 };
 
 /** A function that estimates homes from a postal code's sales, or null. */

@@ -28,10 +28,14 @@ test('numbers mean what they look like', () => {
     ],
     [interestRatePct, 6.875, ['6.875', '6,875', ' 6.875 % ']],
     [interestRatePct, 6, ['6.', '6,', '06']],
-    [baths, 2.5, ['2.5', '2,5', '2.50']],
+    [baths, 2.5, ['2.5', '2,5', '2.50', '2 1/2', '2½']],
     [appreciationPct, -2.9, ['-2.9', '−2,9%']],
     [monthlyRent, 2500, ['2,500', '$2500']],
-    [{ ...sqft, unit: 'sq ft' }, 1840, ['1,840 sq ft', '1840SQFT', '1.840']],
+    [
+      { ...sqft, unit: 'sq ft' },
+      1840,
+      ['1,840 sq ft', '1840SQFT', '1840 sf', '1.840'],
+    ],
     [{ min: 10, max: 4000, unit: 'm²' }, 120, ['120 m²', '120m2']],
     [beds, null, ['', '  ']],
   ]) {

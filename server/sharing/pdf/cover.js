@@ -1,10 +1,6 @@
 import { LIGHT_COLORS as COLORS } from '@gablewise/core/brand';
 import { countOf, formatDate } from '@gablewise/core/format';
-import {
-  fullAddress,
-  localityLine,
-  streetLine,
-} from '@gablewise/core/property';
+import { placeLine } from '@gablewise/core/property';
 import {
   condition,
   daysOnMarket,
@@ -34,13 +30,7 @@ const masthead = ({ title, property }) =>
       ),
       space(14),
       text(title, TYPE.title, { ...WHITE, size: title.length > 56 ? 16 : 27 }),
-      text(
-        title === streetLine(property)
-          ? localityLine(property)
-          : fullAddress(property),
-        TYPE.body,
-        { ...WHITE, size: 12 },
-      ),
+      text(placeLine(title, property), TYPE.body, { ...WHITE, size: 12 }),
     ],
     3,
   );

@@ -54,4 +54,4 @@ export const picture = (opened, height, radius = 7) =>
 export const numberByRoom = photos =>
   photosByRoom(photos)
     .flatMap(room => room.photos)
-    .map((photo, index) => ({ ...photo, caption: `Photo ${index + 1}` }));
+    .map(photo => ({ ...photo, caption: `Photo ${photo.order + 1}` }));

@@ -131,6 +131,7 @@ test('too few photos or a bad address is refused, and the photos stay', async ()
     [ADDRESS, Array(5).fill(keys[0]), /listed twice/],
     [{ ...ADDRESS, street: '  ' }, keys, /street/],
     [{ ...ADDRESS, country: 'USA' }, keys, /two-letter/],
+    [{ ...ADDRESS, postalCode: '9810' }, keys, /postal code/],
     [{ ...ADDRESS, sqft: -4 }, keys, /Floor area/],
   ]) {
     const { status, body } = await analyze(id, address, photoKeys);

@@ -38,7 +38,7 @@ for (const [section, ...phrases] of [
   [
     'Key Metrics',
     'against a typical 1,750 sq ft −$24,000',
-    'Worn seal along the shower base. Photo 6',
+    'Worn seal along the shower base. Photo 5',
     'Basement · Furnace and water heater',
     'Value: County sales, to Dec 2026.',
   ],
@@ -60,14 +60,14 @@ for (const [section, ...phrases] of [
   [
     'Local Market',
     'Market trend Rising',
-    'A home in 00418 1,490 sq ft $261 per sq ft 4% above this home $389,000',
+    'A home in 00418 1,490 sq ft $261 per sq ft 4% more per sq ft $389,000',
   ],
   [
     'Renovation',
     'Total for 2 items $4,700 – $9,000',
     "The sender's budget, 1 item $3,500 – $6,000",
   ],
-  ['Photos', 'Exterior · Photo 1', 'Bathroom · Photo 6'],
+  ['Photos', 'Exterior · Photo 1', 'Bathroom · Photo 5'],
 ]) {
   test(`${section} carries the report's figures`, () =>
     assertSays(full, section, ...phrases));

@@ -58,6 +58,20 @@ test('the e-mail names the sender, sums up the report and links to the PDF', asy
   assert.equal(pdf.headers.get('content-type'), 'application/pdf');
 });
 
+test("returns that rest on the sender's assumptions say so, and list them", async () => {
+  await settle(newShare());
+  await settle(newShare({ assumptions: { vacancyPct: 0, expensePct: 0 } }));
+  const [standard, edited] = mailbox.messages.map(({ text }) => text);
+  assert.match(
+    standard,
+    /Cap rate \(Estimate\): 4\.50%[^]*Standard.*Vacancy 5%/,
+  );
+  assert.match(
+    edited,
+    /Cap rate \(sender's assumptions\): 7\.50%[^]*Set by Kim Lee.*Vacancy 0%/,
+  );
+});
+
 test('twenty repeats of one share id are one e-mail; a new id is another', async () => {
   const share = newShare();
   const replies = await Promise.all(

@@ -137,7 +137,7 @@ describe('old sales', () => {
     assert.ok(widthOf(result) > 1.05 * widthOf(valuerOf({ sales })()));
     assert.deepEqual(result.source, {
       kind: 'records',
-      name: 'County sales to Dec 2014, brought forward by Value index',
+      name: 'County sales of Jul 2013 to Dec 2014, brought forward by Value index',
       asOf: '2026-12-31',
     });
   });

@@ -4,7 +4,7 @@ import {
   cashFlowRows,
   cashToCloseRows,
   describeAssumptions,
-  describeRentSource,
+  describeInvestmentSources,
   RETURN_CHART_NOTE,
   RETURN_PART_LABELS,
   RETURN_PART_TONES,
@@ -121,7 +121,7 @@ export const investment = ({ report, display }) => {
           6,
         ),
       ],
-      sources: [describeRentSource(report.sources.investment)],
+      sources: [describeInvestmentSources(report)],
     }
   );
 };

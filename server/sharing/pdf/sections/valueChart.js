@@ -1,4 +1,5 @@
 import { LIGHT_COLORS as COLORS } from '@gablewise/core/brand';
+import { postalArea } from '@gablewise/core/postalCode';
 import { formatPercent } from '@gablewise/core/format';
 import { isEstimate } from '@gablewise/core/sourceText';
 import { layOutValueChart } from '@gablewise/core/valueChart';
@@ -99,7 +100,7 @@ export const valueChart = ({ report, display }) => {
   return {
     badge: estimateChip(sources.valuePoints),
     answer: {
-      label: `Typical home value in ${property.postalCode}, ${latest.year}`,
+      label: `Typical home value in ${postalArea(property)}, ${latest.year}`,
       figure: display.money(latest.medianValue),
     },
     groups: [row([chart, fixed(104, summary)], { gap: 16 })],
