@@ -53,6 +53,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   ignorePatterns: ['android/', 'ios/', 'coverage/', '!.eslintrc.cjs'],
   env: { es2022: true },
+  globals: { performance: 'readonly' },
   parserOptions: { ecmaVersion: 'latest' },
   rules: {
     'no-console': 'error',

@@ -52,11 +52,21 @@ export const viteConfig = ({ isRelease = false } = {}) => ({
   },
 });
 
+// The panel's own routes, under /dev, stay reachable.
+const refuseWhileOffline = ({ url, headers }) =>
+  headers.cookie?.includes('offline=true') && !url.startsWith('/api/dev/')
+    ? false
+    : undefined;
+
 /** Serves on loopback, with the API under /api on the same origin. */
 export const listenOptions = ({ serverUrl, port }) => ({
   host: '127.0.0.1',
   port,
   proxy: {
-    '/api/': { target: serverUrl, rewrite: path => path.slice('/api'.length) },
+    '/api/': {
+      target: serverUrl,
+      bypass: refuseWhileOffline,
+      rewrite: path => path.slice('/api'.length),
+    },
   },
 });

@@ -95,6 +95,9 @@ dialog iframe {
   border-radius: 12px;
 }
 @media (width < 480px) {
+  aside {
+    display: none;
+  }
   #phone {
     width: 100vw;
     height: 100dvh;

@@ -36,8 +36,8 @@ const messageButton = ({ to, subject, html }) =>
   });
 
 const watchInbox = async (shownCount = 0) => {
-  const messages = (await server.get('/mail')).data;
-  if (messages.length !== shownCount)
+  const { data: messages = [] } = await server.get('/mail').catch(() => ({}));
+  if (messages.length > shownCount)
     find('#inbox').replaceChildren(...messages.map(messageButton).reverse());
   setTimeout(watchInbox, INBOX_POLL_MS, messages.length);
 };

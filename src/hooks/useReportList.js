@@ -15,9 +15,10 @@ const SORT_KEYS = {
 
 /** All reports in order, highest or newest first, and those that match the query. */
 export const useReportList = (query, sortBy) => {
-  const { reports, sync } = useWorkspace();
+  const { reports, account, sync } = useWorkspace();
   const records = useStore(reports);
-  const isRestoring = useStore(sync, ({ hasRun }) => !hasRun);
+  const hasFetched = useStore(account, saved => Boolean(saved.sync));
+  const hasTried = useStore(sync, ({ hasRun }) => hasRun);
   const rates = useSetting('rates');
 
   const all = useMemo(
@@ -37,5 +38,5 @@ export const useReportList = (query, sortBy) => {
     return query ? all.filter(record => isMatch(searchTextOf(record))) : all;
   }, [all, query]);
 
-  return { all, matches, isRestoring };
+  return { all, matches, hasFetched, hasTried };
 };

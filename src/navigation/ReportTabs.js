@@ -30,7 +30,7 @@ const ReportTabs = ({ route }) => (
     <Tabs.Navigator
       backBehavior="none"
       tabBar={renderTabBar}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
     >
       {TABS.map(([name, icon, component]) => (
         <Tabs.Screen

@@ -28,6 +28,8 @@ export const createApiClient = ({ serverUrl, token, onUnauthorized }) => {
     const abort = () => controller.abort();
     let timer = setTimeout(abort, quietMs);
     const onUploadProgress = ({ progress }) => {
+      // Progress is throttled, so its last report can follow the reply.
+      if (timer === null) return;
       clearTimeout(timer);
       timer = setTimeout(abort, quietMs);
       onProgress(progress ?? 0);
@@ -49,6 +51,7 @@ export const createApiClient = ({ serverUrl, token, onUnauthorized }) => {
       throw toApiError(error);
     } finally {
       clearTimeout(timer);
+      timer = null;
       signal?.removeEventListener('abort', abort);
     }
   };

@@ -9,7 +9,7 @@ export const createStores = (services, notify) => {
   const localStore = createLocalStore(services.storage, canSave =>
     conditions.setState({ canSave }),
   );
-  const settings = createSettingsStore(services, localStore);
+  const settings = createSettingsStore(services);
   const session = createSessionStore({
     services,
     localStore,

@@ -12,8 +12,9 @@ const without = (ids, kept) => ids.filter(id => !kept.includes(id));
 /** Changes to drafts. The state counts each one's photos still being prepared. */
 export const createDrafts = ({ services, reports, photoFiles, library }) => {
   const preparing = createStore(() => ({}));
-  // One at a time keeps their order, and one decoded photo in memory.
-  const inTurn = pLimit(1);
+  // A decoded photo is large, so few are prepared at once.
+  const twoAtOnce = pLimit(2);
+  const inOrder = pLimit(1);
 
   const get = id => reports.get(id)?.draft;
   const change = (id, changes) =>
@@ -42,7 +43,8 @@ export const createDrafts = ({ services, reports, photoFiles, library }) => {
   const addPhoto = async (id, picture) => {
     countPreparing(id, 1);
     try {
-      const photo = await inTurn(() => photoFiles.add(id, picture));
+      const prepared = twoAtOnce(photoFiles.add, id, picture);
+      const [photo] = await Promise.all([prepared, inOrder(() => prepared)]);
       changePhotos(id, photos => [...photos, photo]);
     } finally {
       countPreparing(id, -1);
@@ -104,7 +106,10 @@ export const createDrafts = ({ services, reports, photoFiles, library }) => {
       ]),
 
     cropPhoto: async (id, original, crop) => {
-      const cropped = await photoFiles.add(id, original, crop);
+      countPreparing(id, 1);
+      const cropped = await photoFiles
+        .add(id, original, crop)
+        .finally(() => countPreparing(id, -1));
       changePhotos(id, photos =>
         photos.map(photo => (photo.id === original.id ? cropped : photo)),
       );

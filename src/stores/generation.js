@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { isGenerating, keysOf, restsOn, titleOf } from '../utils/reportRecord';
 import { pause, until } from '../utils/waiting';
+import { isWaitingOnPhone } from './sending';
 import { uploadPhotos } from './uploadPhotos';
 import { withRetries } from './withRetries';
 
@@ -26,8 +27,7 @@ export const createGeneration = workspace => {
 
   const analyze = async (id, signal) => {
     // A queued send must capture the report as it was before this analysis.
-    const isUnheard = share =>
-      share.reportId === id && share.status === 'queued' && !share.isOnServer;
+    const isUnheard = share => share.reportId === id && isWaitingOnPhone(share);
     await until(shares, all => !Object.values(all).some(isUnheard), signal);
 
     const draft = drafts.get(id);

@@ -1,6 +1,11 @@
 import { streetLine } from '@gablewise/core/property';
+import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
-import { newRecord, summarize } from '../utils/reportRecord';
+import {
+  carriedAssumptions,
+  newRecord,
+  summarize,
+} from '../utils/reportRecord';
 
 /** Finished reports. The state holds the whole of those opened so far, by id. */
 export const createLibrary = (
@@ -10,7 +15,11 @@ export const createLibrary = (
   const store = createStore(() => ({}));
 
   const keepResult = report => {
-    if (signal.aborted || !reports.get(report.id)) return;
+    const record = reports.get(report.id);
+    if (signal.aborted || !record) return;
+    const assumptions = carriedAssumptions(record, report);
+    if (!shallow(assumptions, record.edits.assumptions))
+      edit(report.id, { assumptions });
     localStore.write(prefix + report.id, report);
     if (store.getState()[report.id]) store.setState({ [report.id]: report });
     reports.change(report.id, { summary: summarize(report) });
@@ -18,8 +27,12 @@ export const createLibrary = (
 
   const load = async id => {
     if (store.getState()[id]) return;
+    const { summary } = reports.get(id);
     const saved = await localStore.read(prefix + id).catch(() => null);
     const report = saved ?? (await reportsApi.fetch(id));
+    // A newer result may have been saved while this one was being read.
+    if (reports.get(id)?.summary !== summary)
+      return reports.get(id) && load(id);
     if (!saved) keepResult(report);
     store.setState({ [id]: report });
   };
@@ -29,13 +42,12 @@ export const createLibrary = (
     const { id, title, assumptions, budgetItems, property } = report;
     if (!report.keyMetrics || deletions.get(id)) return;
     const record = reports.get(id) ?? newRecord(id, report.createdAt);
-    const edits = record.hasUnsentEdits
-      ? record.edits
-      : {
-          ...(title !== streetLine(property) && { title }),
-          assumptions,
-          budgetItems,
-        };
+    const edits = {
+      ...(title !== streetLine(property) && { title }),
+      assumptions,
+      budgetItems,
+      ...record.unsentEdits,
+    };
     reports.put({ ...record, edits, summary: summarize(report) });
     keepResult(report);
   };
@@ -43,7 +55,7 @@ export const createLibrary = (
   const edit = (id, changes) =>
     reports.change(id, {
       edits: { ...reports.get(id)?.edits, ...changes },
-      hasUnsentEdits: true,
+      unsentEdits: { ...reports.get(id)?.unsentEdits, ...changes },
     });
 
   const forget = async id => {

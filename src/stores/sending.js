@@ -1,6 +1,9 @@
 import { v4 as uuid } from 'uuid';
 import { titleOf } from '../utils/reportRecord';
 
+export const isWaitingOnPhone = share =>
+  share.status === 'queued' && !share.isOnServer;
+
 /** Sends to lenders, links and the PDF preview. */
 export const createSending = ({
   services,

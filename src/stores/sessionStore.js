@@ -10,7 +10,7 @@ const ignore = () => {};
 
 /** Who is signed in. `phase` is starting, blocked (the store is unreadable) or open. */
 export const createSessionStore = app => {
-  const { services, localStore, settings, notify } = app;
+  const { services, localStore, notify } = app;
   const { serverUrl, keychain, googleSignIn, files } = services;
   const store = createStore(() => ({ phase: 'starting', workspace: null }));
   const accountApi = token =>
@@ -28,22 +28,23 @@ export const createSessionStore = app => {
     session = null;
   };
 
-  const end = async ({ erase }) => {
-    const { user } = session;
+  // By now another account may be signed in, which must be left alone.
+  const end = async (ended, { erase }) => {
+    const { id } = ended.user;
     const { workspace } = store.getState();
-    close();
-    if (erase) {
-      settings.clear();
+    if (session?.user.id === id) close();
+    if (erase)
       await Promise.allSettled([
-        files.remove(user.id),
-        localStore.eraseUnder(`${user.id}/`),
+        files.remove(id),
+        localStore.eraseUnder(`${id}/`),
       ]);
-    }
+    if (session) return;
+
     localStore.erase(KEY);
     await Promise.allSettled([
       keychain.clear(),
       googleSignIn.signOut(),
-      workspace.sending.discardPreviews(),
+      workspace?.sending.discardPreviews(),
     ]);
   };
 
@@ -58,7 +59,7 @@ export const createSessionStore = app => {
           'You were signed out',
           opened.isDeleting ? null : 'Sign in again: your work is kept.',
         );
-        end({ erase: opened.isDeleting });
+        end(opened, { erase: opened.isDeleting });
       }),
       onAccountSeen: whileCurrent(
         () => opened.isDeleting && saveSession({ isDeleting: false }),
@@ -68,7 +69,7 @@ export const createSessionStore = app => {
   };
 
   const restore = async () => {
-    const [stored] = await Promise.all([localStore.read(KEY), settings.load()]);
+    const stored = await localStore.read(KEY);
     // The iOS keychain outlives a reinstall, so a token alone signs nobody in.
     if (!stored) await keychain.clear().catch(ignore);
     const secret =
@@ -106,16 +107,16 @@ export const createSessionStore = app => {
 
   const signOut = () => {
     accountApi(session.token).signOut().catch(ignore);
-    return end({ erase: false });
+    return end(session, { erase: false });
   };
 
   const deleteAccount = async () => {
     // Should the reply be lost, the next 401 finishes clearing this phone.
     saveSession({ isDeleting: true });
-    const { token } = session;
+    const deleted = session;
     await localStore.flush();
     try {
-      await accountApi(token).remove();
+      await accountApi(deleted.token).remove();
       notify('success', 'Your account was deleted');
     } catch (error) {
       if (error.code !== 'signed_out') throw error;
@@ -125,7 +126,7 @@ export const createSessionStore = app => {
         'Your session had already ended. Sign in to check that the account is gone.',
       );
     }
-    if (session) await end({ erase: true });
+    await end(deleted, { erase: true });
   };
 
   return { ...store, start, close, signIn, signOut, deleteAccount };

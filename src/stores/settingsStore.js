@@ -1,20 +1,9 @@
 import { createStore } from 'zustand/vanilla';
 
-const KEY = 'settings';
-const SQUARE_FEET_REGIONS = [
-  'US',
-  'PR',
-  'CA',
-  'GB',
-  'IN',
-  'PK',
-  'HK',
-  'SG',
-  'MY',
-  'AE',
-];
+const SQUARE_FEET_REGIONS = 'US PR CA GB IN PK HK SG MY AE'.split(' ');
 
-export const createSettingsStore = ({ region }, localStore) => {
+/** The settings in force: those of the account that signed in last. */
+export const createSettingsStore = ({ region }) => {
   const store = createStore(() => ({
     theme: 'system',
     units: SQUARE_FEET_REGIONS.includes(region) ? 'sqft' : 'sqm',
@@ -22,17 +11,20 @@ export const createSettingsStore = ({ region }, localStore) => {
     currency: null,
     rates: null,
   }));
+  let account;
 
   return {
     ...store,
-    load: async () => store.setState({ ...(await localStore.read(KEY)) }),
+    open: collection => {
+      account = collection;
+      store.setState({
+        ...store.getInitialState(),
+        ...account.get('settings'),
+      });
+    },
     change: changes => {
       store.setState(changes);
-      localStore.write(KEY, store.getState());
-    },
-    clear: () => {
-      store.setState(store.getInitialState());
-      localStore.erase(KEY);
+      account.put({ ...store.getState(), id: 'settings' });
     },
   };
 };

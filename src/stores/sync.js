@@ -21,7 +21,7 @@ export const createSync = workspace => {
     reports,
     shares,
     deletions,
-    cursors,
+    account,
     library,
     drafts,
     sending,
@@ -44,10 +44,10 @@ export const createSync = workspace => {
     deletions.remove(id);
   };
 
-  const pushEdits = async ({ id, edits }) => {
-    await reportsApi.edit(id, edits).catch(unlessTemporary);
-    if (reports.get(id)?.edits === edits)
-      reports.change(id, { hasUnsentEdits: false });
+  const pushEdits = async ({ id, unsentEdits }) => {
+    await reportsApi.edit(id, unsentEdits).catch(unlessTemporary);
+    if (reports.get(id)?.unsentEdits === unsentEdits)
+      reports.change(id, { unsentEdits: null });
   };
 
   const adopt = report => {
@@ -59,13 +59,13 @@ export const createSync = workspace => {
   };
 
   const pullPage = async () => {
-    const page = await reportsApi.listChanges(cursors.get('reports')?.cursor);
+    const page = await reportsApi.listChanges(account.get('sync')?.cursor);
     workspace.onAccountSeen();
     page.reports.forEach(adopt);
     await Promise.allSettled(
       page.deletedIds.filter(reports.get).map(library.forget),
     );
-    cursors.put({ id: 'reports', cursor: page.cursor });
+    account.put({ id: 'sync', cursor: page.cursor });
     if (page.hasMore) return runNow();
     const rates = await ratesApi.fetch();
     if (!signal.aborted) settings.change({ rates });
@@ -88,7 +88,7 @@ export const createSync = workspace => {
       ),
     ...reports
       .all()
-      .filter(record => record.hasUnsentEdits)
+      .filter(record => record.unsentEdits)
       .map(record => () => pushEdits(record)),
     ...(wantsChanges ? [pullPage] : []),
   ];
@@ -139,7 +139,7 @@ export const createSync = workspace => {
   );
   whenAny(
     reports,
-    record => record.hasUnsentEdits,
+    record => record.unsentEdits,
     () => {
       clearTimeout(editTimer);
       editTimer = setTimeout(runNow, EDIT_DELAY_MS);
@@ -153,7 +153,7 @@ export const createSync = workspace => {
     [retryTimer, editTimer].forEach(timer => clearTimeout(timer));
   });
   const store = createStore(() => ({
-    hasRun: Boolean(cursors.get('reports')),
+    hasRun: false,
   }));
   refresh().then(() => store.setState({ hasRun: true }));
 

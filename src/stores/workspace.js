@@ -11,7 +11,7 @@ import { createPhotoFiles } from './photoFiles';
 import { createSending } from './sending';
 import { createSync } from './sync';
 
-const COLLECTIONS = ['reports', 'lenders', 'shares', 'deletions', 'cursors'];
+const COLLECTIONS = ['reports', 'lenders', 'shares', 'deletions', 'account'];
 
 const prefixOf = (user, name) => `${user.id}/${name}/`;
 
@@ -47,6 +47,8 @@ export const openWorkspace = (
       saved[index],
     );
   });
+
+  app.settings.open(workspace.account);
 
   // Each part may use the parts above it.
   workspace.photoFiles = createPhotoFiles(workspace);

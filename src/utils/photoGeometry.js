@@ -1,7 +1,4 @@
-export const clamp = (value, min, max) => {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-};
+import { clamp } from './clamp';
 
 export const wholeOf = ({ width, height }) => ({ x: 0, y: 0, width, height });
 

@@ -15,7 +15,7 @@ export const newRecord = (id, createdAt) => ({
   draft: null,
   summary: null,
   edits: { assumptions: {}, budgetItems: [] },
-  hasUnsentEdits: false,
+  unsentEdits: null,
 });
 
 export const summarize = ({
@@ -26,9 +26,9 @@ export const summarize = ({
   keyMetrics,
   investment,
 }) => {
-  const { street, unit, city, region, postalCode } = property;
+  const { street, unit, city, region, postalCode, askingPrice } = property;
   return {
-    property: { street, unit, city, region, postalCode },
+    property: { street, unit, city, region, postalCode, askingPrice },
     searchText: fold(fullAddress(property)),
     currency,
     analyzedAt,
@@ -44,6 +44,21 @@ export const keysOf = ({ photos }) => photos.map(photo => photo.remoteKey);
 export const restsOn = (report, draft) =>
   shallow(report.property, draft.property) &&
   shallow(keysOf(report), keysOf(draft));
+
+/** The assumptions that still mean the same once the report is analyzed again. */
+export const carriedAssumptions = ({ summary, edits }, report) => {
+  const { purchasePrice, monthlyRent, ...others } = edits.assumptions;
+  if (summary?.currency !== report.currency) return others;
+  const price =
+    purchasePrice === summary.property.askingPrice
+      ? report.property.askingPrice
+      : purchasePrice;
+  return {
+    ...others,
+    ...(price != null && { purchasePrice: price }),
+    ...(monthlyRent != null && { monthlyRent }),
+  };
+};
 
 export const isGenerating = ({ draft }) =>
   draft?.status === 'uploading' || draft?.status === 'analyzing';

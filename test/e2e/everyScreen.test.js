@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DARK_COLORS, LIGHT_COLORS } from '@gablewise/core/brand';
 import axe from 'axe-core';
+import { TEST_LOGINS } from '../../dev/testLogins.js';
 import { tour } from '../screens/tour.js';
 import { eventually } from '../support/eventually.js';
 import { openPhone, server } from './setUp.js';
@@ -68,10 +69,12 @@ test('every screen is accessible at 320 px, with 44-point targets', async t => {
 
 test('dark mode: with the theme set to dark, every screen is dark and accessible', async t => {
   const phone = await openPhone(t, { colorScheme: 'light' });
-  await phone.signIn();
-  await phone.tap('Settings');
-  await phone.tap('Dark', 'radio');
-  await phone.tap('Sign out');
+  for (const { name } of TEST_LOGINS) {
+    await phone.chooseAccount(name);
+    await phone.tap('Settings');
+    await phone.tap('Dark', 'radio');
+    await phone.tap('Sign out');
+  }
   await inspectTour(phone, async screen => {
     assert.equal(
       await phone.page.evaluate(countWideGrounds, LIGHT_GROUNDS),

@@ -174,7 +174,7 @@ test('a missing section says so and blocks nothing', async t => {
     await phone.openTab(tab);
     await phone.sees('Not available for this address');
   }
-  await phone.control('textbox', 'Monthly rent').pressSequentially('2500');
+  await phone.fill({ 'Monthly rent': '2,500' });
   await phone.sees('4.50%');
   assert.equal(await phone.text('Not available for this address').count(), 0);
 });

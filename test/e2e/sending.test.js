@@ -4,7 +4,7 @@ import { LENDER, smtpRefusal } from '../support/samples.js';
 import { phoneWithReports, server, stack } from './setUp.js';
 
 const { mailbox } = server;
-const SEND = /^Ana Ruiz.*Send$/;
+const SEND = /^Ana Ruiz.*Send( again)?$/;
 
 const atSendSheet = async t => {
   const phone = await phoneWithReports(t);
@@ -56,6 +56,7 @@ test('send to lender: the share is marked sent, and one message arrives', async 
     [LENDER.email],
   );
 
+  await phone.page.setViewportSize({ width: 1200, height: 900 });
   await phone.page.goto(stack.preview.url);
   await phone.tap(/^Property report: 72 Quarry Road/);
   const link = phone.page.frameLocator('dialog iframe').getByRole('link');
@@ -75,6 +76,11 @@ test('offline send: queued through a restart, and sent on reconnecting', async t
 
   await phone.restart();
   await phone.sees('Send queued');
+  await phone.tap('Settings');
+  await phone.tap('Sign out');
+  await phone.sees(/^1 send will wait on this phone/);
+  await phone.tap('Cancel');
+  await phone.tap('Back');
   await phone.openReport();
   await phone.tap('Send to lender');
   await phone.sees('Queued', 'Will send when online', 'Cancelled');

@@ -21,8 +21,8 @@ export const openPhone = async (t, options) => {
 };
 
 /** A phone signed in to a new account that has a report for each address. */
-export const phoneWithReports = async (t, addresses = [ADDRESS]) => {
-  const phone = await openPhone(t);
+export const phoneWithReports = async (t, addresses = [ADDRESS], options) => {
+  const phone = await openPhone(t, options);
   const caller = await server.signIn();
   const reports = [];
   for (const address of addresses)

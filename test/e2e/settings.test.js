@@ -27,7 +27,7 @@ test('units and currency apply to figures and inputs, at a dated rate', async t 
 
   await phone.openReport();
   await phone.sees(
-    formatMoney(400000 / USD, 'EUR'),
+    formatMoney(Math.round(400 / USD) * 1000, 'EUR'),
     '149 m²',
     'Price per m²',
     /^Converted at 1 USD = .* the rate of/,

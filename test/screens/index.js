@@ -24,7 +24,9 @@ const folder = `screenshots/${viewport.width}x${viewport.height}${textScale === 
 // A browser has no system text size, so each text is enlarged where it stands.
 const enlargeText = scale =>
   document
-    .querySelectorAll('[dir]:not([data-enlarged], [aria-hidden])')
+    .querySelectorAll(
+      ':is([dir], span):not([data-enlarged], [aria-hidden], [role=img] *)',
+    )
     .forEach(element => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       element.dataset.enlarged = true;

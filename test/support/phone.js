@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DOUBLE_TAP_MS } from '../../src/utils/secondTap.js';
 import { ADDRESS, LENDER } from './samples.js';
 import { TEST_NOW } from './server.js';
 
@@ -32,7 +34,14 @@ export const openPhone = async ({ browser, preview, server }, options) => {
     page.getByRole(role, { name, exact: true }).last();
   const text = words =>
     page.getByText(words, { exact: true }).filter({ visible: true });
-  const tap = (name, role = 'button') => control(role, name).click();
+  // As a person would, and so that two taps are never taken for a double tap.
+  let rested = null;
+  const press = async target => {
+    await rested;
+    await target.click();
+    rested = sleep(DOUBLE_TAP_MS);
+  };
+  const tap = (name, role = 'button') => press(control(role, name));
   const sees = async (...all) => {
     for (const words of all) await text(words).first().waitFor();
   };
@@ -62,6 +71,16 @@ export const openPhone = async ({ browser, preview, server }, options) => {
         },
         [`switch:${name}`, isOn],
       ),
+
+    /** Scrolls a control clear of anything pinned, and gives its box. */
+    centerOn: async target => {
+      await rested;
+      await target.hover();
+      await target.evaluate(element =>
+        element.scrollIntoView({ block: 'center' }),
+      );
+      return target.boundingBox();
+    },
 
     drag: async (from, to) => {
       await page.mouse.move(from.x, from.y);
@@ -123,7 +142,7 @@ export const openPhone = async ({ browser, preview, server }, options) => {
 
     chooseAction: async name => {
       await tap('More actions');
-      await text(name).click();
+      await press(text(name));
     },
 
     saveLender: async ({ name, company, email } = LENDER) => {

@@ -59,6 +59,16 @@ const RangeBar = ({ keyMetrics, askingPrice, display }) => {
         rx={5}
         fill={`url(#${id})`}
       />
+      {askingPrice != null && (
+        <Rect
+          x={asking * (width - 3)}
+          y={1}
+          width={3}
+          height={HEIGHT - 2}
+          rx={1.5}
+          fill={colors.text}
+        />
+      )}
       <Circle
         cx={estimate * width}
         cy={MIDDLE}
@@ -72,16 +82,6 @@ const RangeBar = ({ keyMetrics, askingPrice, display }) => {
         r={6}
         fill={colors.gradientStart}
       />
-      {askingPrice != null && (
-        <Rect
-          x={asking * (width - 3)}
-          y={1}
-          width={3}
-          height={HEIGHT - 2}
-          rx={1.5}
-          fill={colors.text}
-        />
-      )}
     </Svg>
   );
 

@@ -4,7 +4,7 @@ import { spanWords } from '@gablewise/core/valueHistory';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { clamp } from '../../utils/photoGeometry';
+import { clamp } from '../../utils/clamp';
 import { makeStyles } from '../../utils/theming';
 import { AppText } from '../kit';
 import ValueChartDrawing from './ValueChartDrawing';

@@ -22,9 +22,11 @@ const NumberBox = ({
   ...props
 }) => {
   const styles = useStyles();
-  const [isFocused, setIsFocused] = useState(false);
+  // Its width holds while typing: Android selects the whole text again on a resize.
+  const [lengthAtFocus, setLengthAtFocus] = useState(null);
+  const isFocused = lengthAtFocus !== null;
   const width =
-    Math.max(isUnitFirst ? 7 : 4.2, value.length) *
+    Math.max(isUnitFirst ? 8 : 4.8, lengthAtFocus ?? value.length) *
     DIGIT_WIDTH *
     useWindowDimensions().fontScale;
   const unitText = (
@@ -50,9 +52,9 @@ const NumberBox = ({
         maxLength={20}
         value={value}
         style={[styles.input, { width }]}
-        onFocus={() => setIsFocused(true)}
+        onFocus={() => setLengthAtFocus(value.length)}
         onBlur={() => {
-          setIsFocused(false);
+          setLengthAtFocus(null);
           onBlur();
         }}
         {...props}

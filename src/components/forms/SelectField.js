@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '../kit';
 import OptionSheet from '../overlays/OptionSheet';
 import FieldFrame from './FieldFrame';
@@ -13,7 +13,10 @@ const SelectField = ({ label, icon, error, options, value, onChange }) => {
       <Touchable
         label={`${label}: ${chosen}`}
         style={styles.choice}
-        onPress={() => setIsOpen(true)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
       >
         <AppText variant="input" tone={value ? 'text' : 'muted'} grow>
           {chosen}

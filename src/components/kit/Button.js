@@ -66,7 +66,7 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     borderRadius: 14,
   },
   tall: { minHeight: 52, borderRadius: 16 },
-  grow: { flexGrow: 1, minWidth: '44%' },
+  grow: { flexGrow: 1, minWidth: 112 },
   glow: { boxShadow: shadows.glow },
   primary: { backgroundColor: colors.button },
   tinted: {

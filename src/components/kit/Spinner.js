@@ -3,7 +3,7 @@ import { useTheme } from '../../utils/theming';
 
 const Spinner = ({ tone = 'accent', size }) => (
   <ActivityIndicator
-    aria-label="Working"
+    accessibilityLabel="Working"
     size={size}
     color={useTheme().colors[tone]}
   />

@@ -28,6 +28,7 @@ const PageHeader = ({ title, subtitle, aside, isSlim, children }) => {
         <IconButton
           icon="arrow-left"
           label="Back"
+          isRepeatable
           tone="white"
           onPress={() => navigation.goBack()}
         />

@@ -53,11 +53,7 @@ const OptionSheet = ({
             <SearchField label="Search" value={query} onChangeText={setQuery} />
             <FlatList
               data={chosenFirst.filter(option =>
-                isMatch(
-                  fold(
-                    `${option.title} ${option.value} ${option.detail ?? ''}`,
-                  ),
-                ),
+                isMatch(fold(Object.values(option).join(' '))),
               )}
               keyExtractor={option => option.title}
               initialNumToRender={20}

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clamp } from '../../utils/photoGeometry';
+import { clamp } from '../../utils/clamp';
 
 const FLING_SECONDS = 0.25;
 const GLIDE = { duration: 200 };

@@ -13,7 +13,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clamp } from '../../utils/photoGeometry';
+import { clamp } from '../../utils/clamp';
 
 const MOST_ZOOM = 5;
 

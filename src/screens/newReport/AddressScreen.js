@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { Button } from '../../components/kit';
 import Page from '../../components/layout/Page';
 import { useForm } from '../../hooks/useForm';
-import { useRecord } from '../../hooks/useReport';
 import { useSetting, useWorkspace } from '../../hooks/useStores';
 import {
   formFromProperty,
@@ -14,6 +13,7 @@ import HomeFields from './HomeFields';
 import LocationFields from './LocationFields';
 import MoreFields from './MoreFields';
 import StepHeader from './StepHeader';
+import { useDraftRecord } from './useDraftRecord';
 
 const FIELD_ORDER = [
   'street',
@@ -32,7 +32,7 @@ const FIELD_ORDER = [
 const AddressScreen = ({ navigation, route }) => {
   const { id } = route.params;
   const { services, drafts, library } = useWorkspace();
-  const record = useRecord(id);
+  const record = useDraftRecord(id);
   const units = useSetting('units');
 
   const [initialValues] = useState(() => {

@@ -64,6 +64,7 @@ const CameraScreen = ({ navigation, route }) => {
         </Stack>
         <Touchable
           label="Take photo"
+          isRepeatable
           disabled={!canShoot}
           style={[styles.shutter, !canShoot && styles.resting]}
           onPress={shoot}

@@ -12,27 +12,25 @@ import {
 } from '../../components/kit';
 import Page from '../../components/layout/Page';
 import TileGrid from '../../components/photos/TileGrid';
-import { useLeaveWhen } from '../../hooks/useLeaveWhen';
-import { useRecord } from '../../hooks/useReport';
 import { useIsOnline, useWorkspace } from '../../hooks/useStores';
 import OfflineBanner from '../common/OfflineBanner';
 import { showAboveList } from '../common/openReport';
 import GeneratingRing from './GeneratingRing';
 import StepHeader from './StepHeader';
 import UploadTile from './UploadTile';
+import { useDraftRecord } from './useDraftRecord';
 
 const GeneratingScreen = ({ navigation, route }) => {
   const { id } = route.params;
-  const { generation } = useWorkspace();
-  const record = useRecord(id);
+  const { generation, drafts } = useWorkspace();
+  const record = useDraftRecord(id);
   const isOnline = useIsOnline();
-  const isFinished = Boolean(record && !record.draft);
 
-  useLeaveWhen(!record);
   useEffect(() => generation.watch(id), [generation, id]);
+  // It may have finished between the tap and this screen.
   useEffect(() => {
-    if (isFinished) showAboveList(navigation, id, ['Report']);
-  }, [isFinished, navigation, id]);
+    if (!drafts.get(id)) showAboveList(navigation, id, ['Report']);
+  }, [drafts, navigation, id]);
   if (!record?.draft) return null;
 
   const { status, photos, errorMessage } = record.draft;

@@ -4,9 +4,17 @@ import TextField from '../../components/forms/TextField';
 import { Card, Row, SectionTitle } from '../../components/kit';
 import { fold } from '../../utils/search';
 
+const OTHER_NAMES = {
+  US: 'USA America',
+  GB: 'UK Great Britain England Scotland Wales Northern Ireland',
+  AE: 'UAE',
+  NL: 'Holland',
+};
+
 const COUNTRY_OPTIONS = COUNTRIES.map(({ code, name }) => ({
   value: code,
   title: name,
+  otherNames: OTHER_NAMES[code],
   sortKey: fold(name),
 })).sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
 

@@ -13,7 +13,6 @@ import {
   Stack,
 } from '../../components/kit';
 import Page from '../../components/layout/Page';
-import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import {
   usePhotoSources,
   usePreparingCount,
@@ -59,7 +58,6 @@ const PhotosScreen = ({ navigation, route }) => {
   const sources = usePhotoSources(id, () =>
     navigation.navigate('Camera', { id }),
   );
-  useLeaveWhen(!record?.draft);
   if (!record?.draft) return null;
 
   const { photos } = record.draft;

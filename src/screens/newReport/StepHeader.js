@@ -1,5 +1,5 @@
+import { oneLine } from '@gablewise/core/fields';
 import { streetLine } from '@gablewise/core/property';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { AppText, IconButton, Row } from '../../components/kit';
@@ -12,16 +12,9 @@ const STEPS = [1, 2, 3];
 
 const StepHeader = ({ step, title, subtitle, record }) => {
   const styles = useStyles();
-  const navigation = useNavigation();
   const { drafts } = useWorkspace();
   const [isDeleting, setIsDeleting] = useState(false);
   const form = record?.draft?.form;
-
-  const deleteDraft = () => {
-    setIsDeleting(false);
-    navigation.popToTop();
-    drafts.discard(record.id);
-  };
 
   const aside = (
     <>
@@ -55,7 +48,7 @@ const StepHeader = ({ step, title, subtitle, record }) => {
           title="Delete this draft?"
           message="Its address and photos will be removed. This cannot be undone."
           action="Delete"
-          onConfirm={deleteDraft}
+          onConfirm={() => drafts.discard(record.id)}
           onClose={() => setIsDeleting(false)}
         />
       )}
@@ -65,7 +58,9 @@ const StepHeader = ({ step, title, subtitle, record }) => {
   return (
     <PageHeader
       title={title}
-      subtitle={subtitle ?? `${streetLine(form)}, ${form.city}`}
+      subtitle={
+        subtitle ?? [streetLine(form), form.city].map(oneLine).join(', ')
+      }
       aside={aside}
     />
   );

@@ -1,4 +1,5 @@
 import { TREND_LABELS } from '@gablewise/core/market';
+import { postalArea } from '@gablewise/core/postalCode';
 import { NOT_AVAILABLE } from '@gablewise/core/notices';
 import { describeSource, isEstimate } from '@gablewise/core/sourceText';
 import { AppText, Chip, RuledCard } from '../../components/kit';
@@ -21,7 +22,7 @@ const TrendCard = ({
     sources,
   },
 }) => {
-  const label = `Prices in ${property.postalCode}`;
+  const label = `Prices in ${postalArea(property)}`;
   const hasTrend = Boolean(marketInsight?.trend);
   const credits = [
     ...new Set(

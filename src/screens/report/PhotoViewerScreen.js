@@ -1,5 +1,4 @@
 import { ROOM_LABELS } from '@gablewise/core/labels';
-import { photosByRoom } from '@gablewise/core/photosByRoom';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { AppText, IconButton, Measured, Row } from '../../components/kit';
@@ -15,9 +14,7 @@ const PhotoViewerScreen = ({ route }) => {
   const { report } = useReport(route.params.id);
   const [photoId, setPhotoId] = useState(route.params.photoId);
   const [zoom, setZoom] = useState(1);
-  const photos = photosByRoom(report?.photos ?? []).flatMap(
-    room => room.photos,
-  );
+  const photos = report?.photos ?? [];
   const index = photos.findIndex(photo => photo.id === photoId);
   useLeaveWhen(index < 0);
   if (index < 0) return null;
@@ -78,6 +75,7 @@ const PhotoViewerScreen = ({ route }) => {
         <IconButton
           icon="chevron-left"
           label="Previous photo"
+          isRepeatable
           fill="card"
           disabled={index === 0}
           onPress={() => show(index - 1)}
@@ -90,6 +88,7 @@ const PhotoViewerScreen = ({ route }) => {
         <IconButton
           icon="chevron-right"
           label="Next photo"
+          isRepeatable
           fill="card"
           disabled={index === photos.length - 1}
           onPress={() => show(index + 1)}

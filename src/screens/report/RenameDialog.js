@@ -20,6 +20,7 @@ const RenameDialog = ({ title, record, onClose }) => {
   return (
     <Dialog
       title={title}
+      message="Lenders see this name too."
       confirm={{ title: 'Save', onPress: submit }}
       onClose={onClose}
     >

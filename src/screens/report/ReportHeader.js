@@ -1,4 +1,4 @@
-import { fullAddress, localityLine } from '@gablewise/core/property';
+import { placeLine } from '@gablewise/core/property';
 import { useNavigation } from '@react-navigation/native';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +14,7 @@ const ReportHeader = ({ record, onOpen }) => {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
-  const describePlace = record.edits.title ? fullAddress : localityLine;
+  const title = titleOf(record);
   const send = {
     icon: 'send',
     label: 'Send to lender',
@@ -27,16 +27,17 @@ const ReportHeader = ({ record, onOpen }) => {
         <IconButton
           icon="arrow-left"
           label="Back"
+          isRepeatable
           fill="page"
           size={40}
           onPress={() => navigation.goBack()}
         />
         <Stack grow style={styles.titles}>
           <AppText role="heading" variant="section" numberOfLines={1}>
-            {titleOf(record)}
+            {title}
           </AppText>
           <AppText variant="caption" tone="muted" numberOfLines={1}>
-            {describePlace(record.summary.property)}
+            {placeLine(title, record.summary.property)}
           </AppText>
         </Stack>
         {width / fontScale < NARROW_SCREEN ? (

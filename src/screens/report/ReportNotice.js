@@ -5,7 +5,7 @@ import { COLUMN } from '../../constants/theme';
 import { useOpenReport } from '../../hooks/useOpenReport';
 import { useRecord } from '../../hooks/useReport';
 import { useShares } from '../../hooks/useShares';
-import { isGenerating } from '../../utils/reportRecord';
+import { isGenerating, restsOn } from '../../utils/reportRecord';
 import { resumeDraft } from '../common/openReport';
 
 const draftNotice = record => {
@@ -36,7 +36,8 @@ const ReportNotice = () => {
     queued: [waiting],
     newlyFailed: [failed],
   } = useShares(report.id);
-  if (!failed && !waiting && !record?.draft) return null;
+  const hasChanges = record?.draft && !restsOn(report, record.draft);
+  if (!failed && !waiting && !hasChanges) return null;
 
   const action = (title, onPress) => (
     <Button compact kind="plain" title={title} onPress={onPress} />

@@ -1,5 +1,5 @@
 import { SHORT_DISCLAIMER } from '@gablewise/core/notices';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../components/kit';
 import { useOpenReport } from '../../hooks/useOpenReport';
@@ -25,11 +25,11 @@ const ReportTabBar = ({ state, descriptors, navigation, insets }) => {
   const isKeyboardOpen = useIsKeyboardOpen();
   const scroller = useRef(null);
 
-  useEffect(() => {
-    scroller.current?.scrollTo({
-      x: Math.max(0, (state.index + 0.5) * tabWidth - screen.width / 2),
-    });
-  }, [state.index, tabWidth, screen.width, isKeyboardOpen]);
+  const x = Math.max(0, (state.index + 0.5) * tabWidth - screen.width / 2);
+  const centerCurrentTab = useCallback(() => {
+    scroller.current?.scrollTo({ x });
+  }, [x]);
+  useEffect(centerCurrentTab, [centerCurrentTab]);
   if (isKeyboardOpen) return null;
 
   return (
@@ -50,6 +50,7 @@ const ReportTabBar = ({ state, descriptors, navigation, insets }) => {
           role="tablist"
           horizontal
           showsHorizontalScrollIndicator={false}
+          onContentSizeChange={centerCurrentTab}
         >
           {state.routes.map(({ key, name }, index) => {
             const isCurrent = index === state.index;
@@ -95,7 +96,13 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
-  tab: { alignItems: 'center', gap: 3, paddingTop: 9, paddingBottom: 12 },
+  tab: {
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 3,
+    paddingTop: 9,
+    paddingBottom: 12,
+  },
   pill: {
     paddingHorizontal: 15,
     paddingVertical: 4,

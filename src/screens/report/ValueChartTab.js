@@ -1,4 +1,5 @@
 import { formatPercent } from '@gablewise/core/format';
+import { postalArea } from '@gablewise/core/postalCode';
 import { changePct } from '@gablewise/core/market';
 import { describeSource, isEstimate } from '@gablewise/core/sourceText';
 import {
@@ -83,7 +84,7 @@ const ValueHistory = ({
     <TabPage>
       <Card>
         <Headline
-          label={`Typical home value in ${property.postalCode}`}
+          label={`Typical value in ${postalArea(property)}, ${latest.year}`}
           figure={display.money(latest.medianValue)}
           isEstimate={isGuess}
           beside={

@@ -3,7 +3,6 @@ import Segmented from '../../components/forms/Segmented';
 import {
   AppText,
   Avatar,
-  Button,
   Card,
   ListRow,
   Row,
@@ -16,12 +15,13 @@ import PageHeader from '../../components/layout/PageHeader';
 import { useSetting, useStores, useWorkspace } from '../../hooks/useStores';
 import CurrencyRow from './CurrencyRow';
 import DeleteAccountDialog from './DeleteAccountDialog';
+import SignOutButton from './SignOutButton';
 
 const THEME_OPTIONS = { system: 'System', light: 'Light', dark: 'Dark' };
 const UNIT_OPTIONS = { sqft: 'Sq ft and miles', sqm: 'm² and km' };
 
 const SettingsScreen = ({ navigation }) => {
-  const { settings, session } = useStores();
+  const { settings } = useStores();
   const { user } = useWorkspace();
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -78,12 +78,7 @@ const SettingsScreen = ({ navigation }) => {
           onPress={() => navigation.navigate('About')}
         />
       </RuledCard>
-      <Button
-        kind="outline"
-        icon="logout"
-        title="Sign out"
-        onPress={session.signOut}
-      />
+      <SignOutButton />
       <Card>
         <ListRow
           icon="account-remove-outline"

@@ -8,7 +8,7 @@ const create = () =>
 test('the services are made without touching Google', () => {
   const services = create();
   expect(Object.keys(services).join(' ')).toBe(
-    'serverUrl region now storage keychain googleSignIn permissions connection gallery CameraView imageEditor files PdfView shareSheet',
+    'serverUrl region now setColorScheme storage keychain googleSignIn permissions connection gallery CameraView imageEditor files PdfView shareSheet',
   );
   expect(services.now()).toBeInstanceOf(Date);
   expect(native.RNGoogleSignin.configure).not.toHaveBeenCalled();

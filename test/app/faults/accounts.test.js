@@ -118,7 +118,7 @@ test('no fetch overwrites an edit that has not been sent', async () => {
   await app.work().sync.refresh();
   expect(app.work().reports.get(id)).toMatchObject({
     edits: { title: 'Mine' },
-    hasUnsentEdits: true,
+    unsentEdits: { title: 'Mine' },
   });
 
   server.mend();
@@ -138,5 +138,42 @@ test('an account deletion whose reply is lost still clears the phone', async () 
   await signedOut();
   await eventually(() =>
     expect([[...device.stored], device.documents.size]).toEqual([[], 0]),
+  );
+});
+
+test("an edit on one phone leaves another phone's other edits alone", async () => {
+  const id = await app.makeReport();
+  const other = await secondPhone();
+  await other.reaches(id, 'ready');
+  other.work().library.edit(id, { assumptions: { monthlyRent: 4000 } });
+  await other.work().sync.refresh();
+  app.work().library.edit(id, { title: 'Renamed' });
+  await app.work().sync.refresh();
+  expect(app.work().reports.get(id).edits).toMatchObject({
+    title: 'Renamed',
+    assumptions: { monthlyRent: 4000 },
+  });
+});
+
+test("a slow account deletion erases that account's files, not the next user's", async () => {
+  await app.makeDraft();
+  const [deleted, answered] = [createGate(), createGate()];
+  server.intercept(/account$/, async forward => {
+    const reply = await forward();
+    deleted.open();
+    return answered.opened.then(() => reply);
+  });
+  const deleting = app.session.deleteAccount();
+  await deleted.opened;
+  await app.session.signOut();
+  device.email = 'after-deletion@example.com';
+  await app.session.signIn();
+  const id = await app.makeDraft();
+
+  answered.open();
+  await deleting;
+  expect(app.work().drafts.get(id).photos).toHaveLength(5);
+  expect([...device.documents.keys()]).toEqual(
+    Array(5).fill(expect.stringContaining(id)),
   );
 });

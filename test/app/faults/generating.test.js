@@ -39,7 +39,10 @@ const failUploadOf = photo =>
   );
 
 test('an empty photo file fails with its cause, and can be replaced', async () => {
-  device.documents.set([...device.documents.keys()][0], Buffer.alloc(0));
+  device.documents.set(
+    [...device.documents.keys()].find(name => name.includes(photos()[0].id)),
+    Buffer.alloc(0),
+  );
   const { draft } = await app.generate(id, 'failed');
   expect(draft.errorMessage).toMatch(
     /1 photo could not be uploaded.*no longer on this phone/,
@@ -154,4 +157,21 @@ test('a draft deleted while it is analyzed never comes back', async () => {
     server.filesOf(id),
     device.documents.size,
   ]).toEqual([[], [], 0]);
+});
+
+test('typed money follows a corrected asking price, and never changes currency', async () => {
+  await app.generate(id);
+  await app.work().library.load(id);
+  const typed = { vacancyPct: 8, monthlyRent: 4200 };
+  app
+    .work()
+    .library.edit(id, { assumptions: { ...typed, purchasePrice: 437123 } });
+
+  app.setAddress(id, { askingPrice: 399000 });
+  expect((await app.generate(id)).edits.assumptions).toEqual({
+    ...typed,
+    purchasePrice: 399000,
+  });
+  app.setAddress(id, { country: 'MX' });
+  expect((await app.generate(id)).edits.assumptions).toEqual({ vacancyPct: 8 });
 });

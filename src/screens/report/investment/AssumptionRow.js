@@ -68,7 +68,12 @@ const AssumptionRow = ({
           isInvalid={Boolean(typing?.error)}
           value={
             typing?.text ??
-            (value == null ? '' : formatNumber(value * rate, digits))
+            (value == null
+              ? ''
+              : formatNumber(
+                  rate === 1 ? value : display.convert(value),
+                  digits,
+                ))
           }
           onChangeText={type}
           onBlur={() => typing?.error || setTyping(null)}
@@ -81,13 +86,15 @@ const AssumptionRow = ({
       )}
       {slider && (
         <ValueSlider
-          name={name}
           label={label}
           min={rule.min}
           {...slider}
-          value={savedValue}
-          onDrag={assumptions.drag}
-          onRelease={assumptions.save}
+          value={value}
+          onDrag={position => assumptions.drag(name, position)}
+          onRelease={position => {
+            setTyping(null);
+            assumptions.save(name, position);
+          }}
         />
       )}
     </Stack>

@@ -1,4 +1,7 @@
-import { describeAssumptions } from '@gablewise/core/investmentText';
+import {
+  describeAssumptions,
+  markAsUsers,
+} from '@gablewise/core/investmentText';
 import { useState } from 'react';
 import { Button, Card, Divider, SectionTitle } from '../../../components/kit';
 import AssumptionRow from './AssumptionRow';
@@ -35,7 +38,7 @@ const AssumptionsCard = ({ report, display, assumptions }) => {
       name={key}
       label={label}
       savedValue={value}
-      hint={originalText ? `Yours; was ${originalText}` : HINTS[key]}
+      hint={originalText ? markAsUsers(originalText) : HINTS[key]}
       isUsers={Boolean(originalText)}
       slider={SLIDERS[key]}
       display={display}

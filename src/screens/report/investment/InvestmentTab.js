@@ -1,5 +1,5 @@
 import { returnsOf } from '@gablewise/core/investment';
-import { describeRentSource } from '@gablewise/core/investmentText';
+import { describeInvestmentSources } from '@gablewise/core/investmentText';
 import { NOT_AVAILABLE } from '@gablewise/core/notices';
 import { useMemo, useState } from 'react';
 import { Banner } from '../../../components/kit';
@@ -44,7 +44,7 @@ const InvestmentTab = () => {
           assumptions={assumptions}
         />
         {returns && <Breakdown returns={returns} display={display} />}
-        <SourceNote text={describeRentSource(report.sources.investment)} />
+        <SourceNote text={describeInvestmentSources(report)} />
       </TabPage>
       {returns && isScrolled && <PinnedReturns {...live} />}
     </>

@@ -1,6 +1,7 @@
 import {
   describeAssumptions,
   describeReturns,
+  markAsUsers,
 } from '@gablewise/core/investmentText';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
@@ -86,7 +87,7 @@ const ReturnSummary = ({ report, display, dragged }) => {
               <ReturnTile
                 key={figure.label}
                 {...figure}
-                aside={original ? `Yours; was ${original}` : aside}
+                aside={original ? markAsUsers(original) : aside}
                 tone={value < 0 || index > 1 ? toneOfSign(value) : 'text'}
                 isWide={money(monthlyRent).length > LONGEST_HALF_TILE}
               />

@@ -5,6 +5,7 @@ import { AppText, Button, ListRow, Row } from '../../../components/kit';
 import Sheet from '../../../components/overlays/Sheet';
 import { useLenders } from '../../../hooks/useLenders';
 import { useShareLink } from '../../../hooks/useShareLink';
+import { useShares } from '../../../hooks/useShares';
 import { useIsOnline, useWorkspace } from '../../../hooks/useStores';
 import LenderRow, { NO_LENDERS } from '../../lenders/LenderRow';
 import SendHistory from './SendHistory';
@@ -13,6 +14,7 @@ const SendSheet = ({ title, record: { id }, onClose }) => {
   const navigation = useNavigation();
   const { sending } = useWorkspace();
   const lenders = useLenders();
+  const { queued } = useShares(id);
   const isOnline = useIsOnline();
   const [shareLink] = useShareLink(id);
 
@@ -36,7 +38,11 @@ const SendSheet = ({ title, record: { id }, onClose }) => {
         <LenderRow
           key={lender.id}
           lender={lender}
-          action="Send"
+          action={
+            queued.some(({ lenderId }) => lenderId === lender.id)
+              ? 'Send again'
+              : 'Send'
+          }
           icon="send"
           onPress={() => sendTo(lender)}
         />
