@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { boundedNumber, mapValues } from './fields.js';
 
 export const CLOSING_COST_PCT = 3;
-export const HOLDING_YEARS = 5;
+const HOLDING_YEARS = 5;
 
 export const DEFAULT_FINANCING = {
   downPaymentPct: 20,

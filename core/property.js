@@ -55,7 +55,7 @@ export const streetLine = ({ street, unit }) => {
 export const cityLine = ({ city, region }) =>
   [city, region].filter(Boolean).join(', ');
 
-export const localityLine = property =>
+const localityLine = property =>
   `${cityLine(property)} ${property.postalCode ?? ''}`.trim();
 
 export const fullAddress = property =>

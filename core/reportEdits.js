@@ -3,10 +3,10 @@ import { requiredLine } from './fields.js';
 import { assumptionsSchema } from './investment.js';
 import { MAX_TITLE_LENGTH } from './limits.js';
 
-export const titleSchema = requiredLine('report name', MAX_TITLE_LENGTH);
+const titleSchema = requiredLine('report name', MAX_TITLE_LENGTH);
 
 /** The ids of the renovation items that the user ticked. */
-export const budgetItemsSchema = z.array(requiredLine('item', 160)).max(100);
+const budgetItemsSchema = z.array(requiredLine('item', 160)).max(100);
 
 /** The parts of a report that the phone owns. */
 export const reportEditsSchema = z

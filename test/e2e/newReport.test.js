@@ -84,6 +84,17 @@ test('photo maximum: adding stops at 40 until one is removed', async t => {
   assert.equal(await phone.control('button', 'Camera').isEnabled(), true);
 });
 
+test('a double tap removes one photo, not also the one that takes its place', async t => {
+  const phone = await draftWith(t, photos);
+  await phone.page.clock.install();
+  await phone.page.clock.pauseAt(Date.now() + 60_000);
+  await phone.control('button', 'Remove photo 2').dblclick();
+  assert.equal(
+    await phone.text(/recommended$/).innerText(),
+    '5 / 25 recommended',
+  );
+});
+
 test('camera denied: the Settings banner shows and the gallery still works', async t => {
   const phone = await newUser(t);
   await phone.startReport();

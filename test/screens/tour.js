@@ -69,7 +69,7 @@ const makeReport = async (phone, server, visit) => {
   await sees('Reading the photos');
   await visit('analyzing');
   await tap('Back');
-  await visit('reports');
+  await visit('reports analyzing');
   await phone.text('35 Cedar Walk').click();
   await tap('Delete draft');
   await tap('Delete');
@@ -151,6 +151,7 @@ export const tour = async (phone, server, visit) => {
   await visit('sign in');
   await phone.chooseAccount('Maya Okafor');
   await phone.sees('418 Alder Lane');
+  await visit('reports');
   await makeReport(phone, server, visit);
   await readReport(phone, visit);
   await sendReport(phone, server, visit);

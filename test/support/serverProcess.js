@@ -10,7 +10,7 @@ export const PRODUCTION_ENTRY = fileURLToPath(
 );
 
 /** Runs a server script until it prints its address: {url, pid, kill}. */
-export const spawnServer = async (script, env) => {
+const spawnServer = async (script, env) => {
   const child = spawn(process.execPath, [script], {
     env: { ...process.env, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -1,4 +1,4 @@
-export const columnOf = field =>
+const columnOf = field =>
   field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 
 export const columnList = (fields, write = column => column) =>

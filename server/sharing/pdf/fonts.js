@@ -1,8 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { openSync } from 'fontkit';
 
-// Inter with kerning as its only feature (pyftsubset --layout-features=kern):
-// alternate glyphs garble copied text, and shaping them is slow.
+// Inter less its layout features (pyftsubset), except for the headings' kerning:
+// alternate glyphs garble copied text, and shaping costs more than the photos.
 const openInter = weight =>
   openSync(
     fileURLToPath(new URL(`fonts/Inter-${weight}.ttf`, import.meta.url)),

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -6,6 +6,10 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { TOUCH_TARGET } from '../../constants/theme';
 import { clamp } from '../../utils/clamp';
 import { makeStyles } from '../../utils/theming';
@@ -17,25 +21,35 @@ const ACTIONS = Object.keys(STEPS).map(name => ({ name }));
 /** Moves only on a tap or a sideways drag. The community slider also moves when iOS scrolls over it. */
 const ValueSlider = ({ label, min, max, step, value, onDrag, onRelease }) => {
   const styles = useStyles();
-  const width = useRef(0);
-  const snap = position => clamp(Math.round(position / step) * step, min, max);
+  const travel = useSharedValue(0);
+  const snap = exact => clamp(Math.round(exact / step) * step, min, max);
   const valueAt = ({ x }) =>
-    snap(min + ((max - min) * (x - THUMB / 2)) / (width.current - THUMB));
-  const release = event => onRelease(valueAt(event));
+    snap(min + ((max - min) * (x - THUMB / 2)) / travel.get());
+
+  // The thumb follows the finger without a render or a layout.
+  const position = useSharedValue(value);
+  useEffect(() => position.set(value), [position, value]);
+  const moveAndTell = listener => event => {
+    position.set(valueAt(event));
+    listener(valueAt(event));
+  };
+  const slid = useAnimatedStyle(() => {
+    const share = (clamp(position.get(), min, max) - min) / (max - min);
+    return { transform: [{ translateX: share * travel.get() }] };
+  });
 
   const drag = usePanGesture({
     disableReanimated: true,
     activeOffsetX: [-5, 5],
     failOffsetY: [-10, 10],
-    onUpdate: event => onDrag(valueAt(event)),
-    onDeactivate: release,
+    onUpdate: moveAndTell(onDrag),
+    onDeactivate: moveAndTell(onRelease),
   });
   const tap = useTapGesture({
     disableReanimated: true,
     maxDistance: 5,
-    onActivate: release,
+    onActivate: moveAndTell(onRelease),
   });
-  const share = (clamp(value, min, max) - min) / (max - min);
 
   return (
     <GestureDetector
@@ -53,15 +67,16 @@ const ValueSlider = ({ label, min, max, step, value, onDrag, onRelease }) => {
         aria-valuetext={String(value)}
         style={styles.slider}
         onLayout={({ nativeEvent }) =>
-          (width.current = nativeEvent.layout.width)
+          travel.set(nativeEvent.layout.width - THUMB)
         }
         onAccessibilityAction={({ nativeEvent }) =>
           onRelease(snap(value + STEPS[nativeEvent.actionName] * step))
         }
       >
-        <View style={[styles.track, styles.filled, { flexGrow: share }]} />
-        <View style={styles.thumb} />
-        <View style={[styles.track, styles.empty, { flexGrow: 1 - share }]} />
+        <View style={styles.track}>
+          <Animated.View style={[styles.filled, slid]} />
+        </View>
+        <Animated.View style={[styles.thumb, slid]} />
       </View>
     </GestureDetector>
   );
@@ -69,17 +84,27 @@ const ValueSlider = ({ label, min, max, step, value, onDrag, onRelease }) => {
 
 const useStyles = makeStyles(({ colors }) => ({
   slider: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     height: TOUCH_TARGET,
     marginTop: -4,
     marginBottom: -6,
   },
-  track: { height: 5, borderRadius: 3 },
-  filled: { marginRight: -2, backgroundColor: colors.accent },
-  empty: { marginLeft: -2, backgroundColor: colors.border },
+  track: {
+    height: 5,
+    overflow: 'hidden',
+    borderRadius: 3,
+    backgroundColor: colors.border,
+  },
+  filled: {
+    flex: 1,
+    width: '100%',
+    left: '-100%',
+    marginLeft: THUMB / 2,
+    backgroundColor: colors.accent,
+  },
   thumb: {
-    zIndex: 1,
+    position: 'absolute',
+    top: (TOUCH_TARGET - THUMB) / 2,
     width: THUMB,
     height: THUMB,
     borderRadius: THUMB / 2,

@@ -11,7 +11,7 @@ const LenderRow = ({
   <ListRow
     leading={<Avatar name={name} size={40} />}
     title={name}
-    detail={[company, email].filter(Boolean).join(' · ')}
+    detail={[company, email].filter(Boolean).join('\n')}
     trailing={<Chip large icon={icon} title={action} />}
     {...props}
   />

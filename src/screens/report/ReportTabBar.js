@@ -10,11 +10,11 @@ import ReportNotice from './ReportNotice';
 const LEAST_TAB_WIDTH = 82;
 const MOST_LABEL_GROWTH = 1.4;
 
-// Where not all fit, half a tab shows at the edge, which says that the bar scrolls.
+// Where not all fit, part of a tab shows at the edge, which says that the bar scrolls.
 const tabWidthFor = ({ width, fontScale }, count) => {
   const fitting =
     width / (LEAST_TAB_WIDTH * Math.min(fontScale, MOST_LABEL_GROWTH));
-  return width / (fitting >= count ? count : Math.round(fitting) - 0.5);
+  return width / (fitting >= count ? count : Math.round(fitting) - 0.35);
 };
 
 const ReportTabBar = ({ state, descriptors, navigation, insets }) => {

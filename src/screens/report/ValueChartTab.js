@@ -84,7 +84,7 @@ const ValueHistory = ({
     <TabPage>
       <Card>
         <Headline
-          label={`Typical value in ${postalArea(property)}, ${latest.year}`}
+          label={`Typical ${latest.year} value in ${postalArea(property)}`}
           figure={display.money(latest.medianValue)}
           isEstimate={isGuess}
           beside={

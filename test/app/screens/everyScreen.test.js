@@ -52,7 +52,7 @@ const fill = async fields => {
 
 const TAB_TEXTS = {
   Investment: 'Monthly cash flow',
-  'Value Chart': 'Typical value in 00418, 2026',
+  'Value Chart': 'Typical 2026 value in 00418',
   Hazards: 'Highest risk here',
   Schools: 'Nearby schools',
   'Local Market': 'Comparable sales',

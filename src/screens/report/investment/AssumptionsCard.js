@@ -1,10 +1,18 @@
+import { ASSUMPTIONS } from '@gablewise/core/investment';
 import {
   describeAssumptions,
   markAsUsers,
 } from '@gablewise/core/investmentText';
 import { useState } from 'react';
-import { Button, Card, Divider, SectionTitle } from '../../../components/kit';
-import AssumptionRow from './AssumptionRow';
+import ValueSlider from '../../../components/forms/ValueSlider';
+import {
+  Button,
+  Card,
+  Divider,
+  SectionTitle,
+  Stack,
+} from '../../../components/kit';
+import AssumptionField from './AssumptionField';
 
 // The usual range of each; the field beside it takes any allowed value.
 const SLIDERS = {
@@ -24,26 +32,40 @@ const HINTS = {
 const AssumptionsCard = ({ report, display, assumptions }) => {
   // Remounting the rows drops whatever is half typed in them.
   const [edition, setEdition] = useState(0);
-  const afresh = change => () => {
-    change();
+  const afresh = change => value => {
+    change(value);
     setEdition(edition + 1);
   };
 
   const { askingPrice } = report.property;
   const isAtAsking = report.assumptions.purchasePrice === askingPrice;
   const rows = describeAssumptions(report, display);
-  const renderRow = ({ key, label, value, originalText }) => (
-    <AssumptionRow
+  const renderField = ({ key, label, value, originalText }) => (
+    <AssumptionField
       key={key + edition}
       name={key}
       label={label}
       savedValue={value}
       hint={originalText ? markAsUsers(originalText) : HINTS[key]}
       isUsers={Boolean(originalText)}
-      slider={SLIDERS[key]}
+
       display={display}
       assumptions={assumptions}
     />
+  );
+
+  const renderWithSlider = row => (
+    <Stack key={row.key}>
+      {renderField(row)}
+      <ValueSlider
+        label={row.label}
+        min={ASSUMPTIONS[row.key].min}
+        {...SLIDERS[row.key]}
+        value={row.value}
+        onDrag={value => assumptions.drag(row.key, value)}
+        onRelease={afresh(value => assumptions.save(row.key, value))}
+      />
+    </Stack>
   );
 
   return (
@@ -60,9 +82,9 @@ const AssumptionsCard = ({ report, display, assumptions }) => {
           />
         }
       />
-      {rows.filter(({ key }) => SLIDERS[key]).map(renderRow)}
+      {rows.filter(({ key }) => SLIDERS[key]).map(renderWithSlider)}
       <Divider />
-      {rows.filter(({ key }) => !SLIDERS[key]).map(renderRow)}
+      {rows.filter(({ key }) => !SLIDERS[key]).map(renderField)}
       {askingPrice != null && (
         <Button
           compact

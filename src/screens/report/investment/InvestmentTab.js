@@ -30,7 +30,7 @@ const InvestmentTab = () => {
         }
       >
         {returns ? (
-          <ReturnSummary {...live} />
+          <ReturnSummary {...live} isInSight={!isScrolled} />
         ) : (
           <Banner
             icon="cash-remove"

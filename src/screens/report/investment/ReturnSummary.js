@@ -34,9 +34,9 @@ const ReturnTile = memo(({ label, text, aside, explanation, tone, isWide }) => (
   </Card>
 ));
 
-const ReturnSummary = ({ report, display, dragged }) => {
+const ReturnSummary = ({ report, display, dragged, isInSight }) => {
   const styles = useStyles();
-  const returns = useLiveReturns(report, dragged);
+  const returns = useLiveReturns(report, dragged, isInSight);
   const {
     monthlyRent,
     monthlyPayment,

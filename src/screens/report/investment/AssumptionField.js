@@ -4,7 +4,6 @@ import { parseTypedNumber } from '@gablewise/core/typedNumber';
 import { memo, useState } from 'react';
 import { useStore } from 'zustand';
 import NumberBox from '../../../components/forms/NumberBox';
-import ValueSlider from '../../../components/forms/ValueSlider';
 import { AppText, Row, Stack } from '../../../components/kit';
 
 // Money is typed in the currency on display, and kept in the report's own.
@@ -19,13 +18,12 @@ const notationOf = (name, display) => {
   };
 };
 
-const AssumptionRow = ({
+const AssumptionField = ({
   name,
   label,
   savedValue,
   hint,
   isUsers,
-  slider,
   display,
   assumptions,
 }) => {
@@ -84,21 +82,8 @@ const AssumptionRow = ({
           {typing.error}
         </AppText>
       )}
-      {slider && (
-        <ValueSlider
-          label={label}
-          min={rule.min}
-          {...slider}
-          value={value}
-          onDrag={position => assumptions.drag(name, position)}
-          onRelease={position => {
-            setTyping(null);
-            assumptions.save(name, position);
-          }}
-        />
-      )}
     </Stack>
   );
 };
 
-export default memo(AssumptionRow);
+export default memo(AssumptionField);
