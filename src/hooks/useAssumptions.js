@@ -4,7 +4,7 @@ import { createStore, useStore } from 'zustand';
 import { useWorkspace } from './useStores';
 
 // Faster than anyone reads a figure, and light enough for a slow phone.
-const REDRAW_MS = 80;
+const REDRAW_MS = 125;
 
 /**
  * Edits a report's assumptions. A slider in motion writes only to `dragged`,
