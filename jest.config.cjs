@@ -22,4 +22,6 @@ module.exports = {
   ],
   // React Native loads lazily, so a cold cache compiles it inside the first test.
   testTimeout: 60_000,
+  // Each worker runs a server, and PostgreSQL takes only 100 connections.
+  maxWorkers: 3,
 };
