@@ -57,7 +57,7 @@ export const createSending = ({
     );
 
   /** Hands a queued share to the server, or asks after it. Safe to repeat. */
-  const push = async id => {
+  const push = async ({ id }) => {
     if (shares.get(id)?.status !== 'queued') return;
     shares.change(id, { wasPosted: true });
     await localStore.flush();

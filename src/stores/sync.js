@@ -8,6 +8,8 @@ const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
 const isQueued = share => share.status === 'queued';
+const hasUnsentEdits = record => record.unsentEdits;
+const tasksOf = (push, records) => records.map(record => () => push(record));
 
 /**
  * Keeps the phone and the server in step. One loop does it all in order, so a
@@ -28,7 +30,8 @@ export const createSync = workspace => {
     reportsApi,
     ratesApi,
   } = workspace;
-  let wantsChanges = false;
+  // Counted, so that a refresh asked for during a fetch gets a fetch of its own.
+  const refreshes = { asked: 0, done: 0 };
   let retryMs = FIRST_RETRY_MS;
   let retryTimer;
   let editTimer;
@@ -38,7 +41,7 @@ export const createSync = workspace => {
     if (error.isTemporary) throw error;
   };
 
-  const pushDeletion = async id => {
+  const pushDeletion = async ({ id }) => {
     await reportsApi.remove(id).catch(unlessTemporary);
     await library.forget(id);
     deletions.remove(id);
@@ -59,6 +62,7 @@ export const createSync = workspace => {
   };
 
   const pullPage = async () => {
+    const { asked } = refreshes;
     const page = await reportsApi.listChanges(account.get('sync')?.cursor);
     workspace.onAccountSeen();
     page.reports.forEach(adopt);
@@ -69,28 +73,14 @@ export const createSync = workspace => {
     if (page.hasMore) return runNow();
     const rates = await ratesApi.fetch();
     if (!signal.aborted) settings.change({ rates });
-    wantsChanges = false;
+    refreshes.done = asked;
   };
 
   const waitingTasks = () => [
-    ...deletions.all().map(
-      ({ id }) =>
-        () =>
-          pushDeletion(id),
-    ),
-    ...shares
-      .all()
-      .filter(isQueued)
-      .map(
-        ({ id }) =>
-          () =>
-            sending.push(id),
-      ),
-    ...reports
-      .all()
-      .filter(record => record.unsentEdits)
-      .map(record => () => pushEdits(record)),
-    ...(wantsChanges ? [pullPage] : []),
+    ...tasksOf(pushDeletion, deletions.all()),
+    ...tasksOf(sending.push, shares.all().filter(isQueued)),
+    ...tasksOf(pushEdits, reports.all().filter(hasUnsentEdits)),
+    ...(refreshes.asked > refreshes.done ? [pullPage] : []),
   ];
 
   /** Resolves with the first error, if any: a task that fails blocks no other. */
@@ -114,7 +104,7 @@ export const createSync = workspace => {
   };
 
   const refresh = () => {
-    wantsChanges = true;
+    refreshes.asked += 1;
     retryMs = FIRST_RETRY_MS;
     return run();
   };
@@ -137,14 +127,10 @@ export const createSync = workspace => {
     (share, before) => !before || share.isCancelling !== before.isCancelling,
     runNow,
   );
-  whenAny(
-    reports,
-    record => record.unsentEdits,
-    () => {
-      clearTimeout(editTimer);
-      editTimer = setTimeout(runNow, EDIT_DELAY_MS);
-    },
-  );
+  whenAny(reports, hasUnsentEdits, () => {
+    clearTimeout(editTimer);
+    editTimer = setTimeout(runNow, EDIT_DELAY_MS);
+  });
   const stopWatching = conditions.subscribe(
     (now, before) => canWork(now) && !canWork(before) && refresh(),
   );
@@ -152,9 +138,7 @@ export const createSync = workspace => {
     stopWatching();
     [retryTimer, editTimer].forEach(timer => clearTimeout(timer));
   });
-  const store = createStore(() => ({
-    hasRun: false,
-  }));
+  const store = createStore(() => ({ hasRun: false }));
   refresh().then(() => store.setState({ hasRun: true }));
 
   return { ...store, refresh };
