@@ -23,7 +23,11 @@ export const linkRoutes = async (app, { context }) => {
 
   app.get(
     '/links/*',
-    { config: { rateLimit: { max: 120, timeWindow: '1 minute' } } },
+    {
+      config: { rateLimit: { max: 120, timeWindow: '1 minute' } },
+      // A browser's PDF viewer can be blocked by the policy for pages.
+      helmet: { contentSecurityPolicy: false },
+    },
     async (request, reply) => {
       reply.header('x-robots-tag', 'noindex');
       const link = await findLiveLink(context, request.params['*']);
