@@ -14,14 +14,18 @@ export const createLibrary = (
 ) => {
   const store = createStore(() => ({}));
 
+  const writeResult = report => {
+    localStore.write(prefix + report.id, report);
+    if (store.getState()[report.id]) store.setState({ [report.id]: report });
+  };
+
   const keepResult = report => {
     const record = reports.get(report.id);
     if (signal.aborted || !record) return;
     const assumptions = carriedAssumptions(record, report);
     if (!shallow(assumptions, record.edits.assumptions))
       edit(report.id, { assumptions });
-    localStore.write(prefix + report.id, report);
-    if (store.getState()[report.id]) store.setState({ [report.id]: report });
+    writeResult(report);
     reports.change(report.id, { summary: summarize(report) });
   };
 
@@ -40,7 +44,7 @@ export const createLibrary = (
   /** Takes the server's copy, except for edits that this phone has yet to send. */
   const adopt = report => {
     const { id, title, assumptions, budgetItems, property } = report;
-    if (!report.keyMetrics || deletions.get(id)) return;
+    if (signal.aborted || !report.keyMetrics || deletions.get(id)) return;
     const record = reports.get(id) ?? newRecord(id, report.createdAt);
     const edits = {
       ...(title !== streetLine(property) && { title }),
@@ -49,7 +53,7 @@ export const createLibrary = (
       ...record.unsentEdits,
     };
     reports.put({ ...record, edits, summary: summarize(report) });
-    keepResult(report);
+    writeResult(report);
   };
 
   const edit = (id, changes) =>
