@@ -1,4 +1,5 @@
 import { PRIORITY_LABELS } from './labels.js';
+import { sum } from './sum.js';
 
 const PRIORITIES = Object.keys(PRIORITY_LABELS);
 
@@ -17,8 +18,8 @@ export const budgetedItems = ({ renovationItems, budgetItems }) =>
   renovationItems.filter(({ id }) => budgetItems.includes(id));
 
 export const totalCost = items => ({
-  lowCost: items.reduce((sum, item) => sum + item.lowCost, 0),
-  highCost: items.reduce((sum, item) => sum + item.highCost, 0),
+  lowCost: sum(items.map(item => item.lowCost)),
+  highCost: sum(items.map(item => item.highCost)),
 });
 
 export const formatCostRange = ({ lowCost, highCost }, display) =>

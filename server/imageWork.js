@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
-// No photo is decoded twice, so libvips' cache would only hold memory.
+// No image operation repeats, so libvips' cache would only hold memory.
 sharp.cache(false);
 
 // sharp shares Node's four threads with file access, which a long queue would stall.

@@ -3,4 +3,4 @@ import moment from 'moment';
 export const daysAfter = (date, days) =>
   moment.utc(date).add(days, 'days').toDate();
 
-export const isoDay = date => date.toISOString().slice(0, 10);
+export const isoDay = date => moment.utc(date).format('YYYY-MM-DD');

@@ -6,7 +6,7 @@ import { SMTPServer } from 'smtp-server';
  * A real SMTP server on loopback that keeps what it accepts. Set `inspect` to
  * delay a message, or to refuse it by throwing an error with a responseCode.
  */
-export const startMailbox = async (port = 0) => {
+export const startMailbox = async () => {
   const mailbox = { messages: [], inspect: null };
   const accept = async stream => {
     const message = await simpleParser(stream);
@@ -21,7 +21,7 @@ export const startMailbox = async (port = 0) => {
   });
   // A client that drops its connection is no reason to stop.
   smtp.on('error', () => {});
-  const listener = smtp.listen(port, '127.0.0.1');
+  const listener = smtp.listen(0, '127.0.0.1');
   await once(listener, 'listening');
 
   return Object.assign(mailbox, {

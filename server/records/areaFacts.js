@@ -3,6 +3,7 @@ import { HAZARD_LABELS, hazardLevel } from '@gablewise/core/hazards';
 import { changePct } from '@gablewise/core/market';
 import { postalKey } from '@gablewise/core/postalCode';
 import { isCurrent, TYPICAL_SQFT } from '../valuation/evidence.js';
+import { clamp } from '../valuation/statistics.js';
 
 const SCHOOL_RADIUS_MILES = 10;
 const SCHOOLS_PER_LEVEL = 3;
@@ -63,7 +64,7 @@ const yearlyChangeFact = series => {
 /** Rent grows more slowly than floor area, and the index knows no extremes. */
 const rentFor = (typicalRent, sqft) => {
   const scale = Math.sqrt((sqft ?? TYPICAL_SQFT) / TYPICAL_SQFT);
-  const bounded = Math.min(Math.max(scale, RENT_SCALE.least), RENT_SCALE.most);
+  const bounded = clamp(scale, RENT_SCALE.least, RENT_SCALE.most);
   return Math.round(Number((typicalRent * bounded).toPrecision(3)));
 };
 

@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { countOf, formatNumber } from '@gablewise/core/format';
+import { sum } from '@gablewise/core/sum';
 import { migrate, openDatabase } from '../database.js';
 import { readDatabaseUrl } from '../settings.js';
 import { importRecords } from './importRecords.js';
@@ -41,7 +42,7 @@ const createProgress = () => {
 
 const summarize = (result, country) => {
   const { loaded, skipped, blanked, absent, source, records, changed } = result;
-  const total = counts => Object.values(counts).reduce((a, b) => a + b, 0);
+  const total = counts => sum(Object.values(counts));
   return [
     `Loaded ${countOf(loaded, 'row')} (country ${country}), shown in reports as "${source}".`,
     `  records added or updated: ${formatNumber(changed)}`,

@@ -1,6 +1,7 @@
 import { mapValues } from '@gablewise/core/fields';
+import { sum } from '@gablewise/core/sum';
 import { fitPostalCode, fitRegionFormula } from './priceModel.js';
-import { quantile, sampleOf, sum } from './statistics.js';
+import { quantile, sampleOf } from './statistics.js';
 
 export const COVERAGE_PCT = 80;
 

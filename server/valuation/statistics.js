@@ -3,8 +3,6 @@ const MEDIAN_TO_DEVIATION = 1.4826;
 
 export const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 
-export const sum = values => values.reduce((total, value) => total + value, 0);
-
 export const dot = (a, b) => {
   let total = 0;
   for (let i = 0; i < a.length; i++) total += a[i] * b[i];

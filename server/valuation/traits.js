@@ -1,6 +1,7 @@
 import { PROPERTY_TYPE_LABELS } from '@gablewise/core/labels';
+import { sum } from '@gablewise/core/sum';
 import { ridge } from './regression.js';
-import { clamp, dot, median, sampleOf, sum } from './statistics.js';
+import { clamp, dot, median, sampleOf } from './statistics.js';
 
 /** One step of the floor area trait, as a logarithm: about a third larger. */
 export const AREA_STEP = 0.3;

@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { isoDay } from '../../time.js';
 import { Habit } from './habit.js';
 import { FileError, IN_THE_FUTURE, UNREADABLE } from './problems.js';
 
@@ -23,8 +24,6 @@ const PERIOD_SHAPES = [
   /^(?<year>\d{4}) ?q(?<quarter>[1-4])$/,
   /^q(?<quarter>[1-4]) (?<year>\d{4})$/,
 ];
-
-export const isoDay = date => moment.utc(date).format('YYYY-MM-DD');
 
 export const monthEnd = date => isoDay(moment.utc(date).endOf('month'));
 

@@ -1,10 +1,8 @@
 import { LIGHT_COLORS as COLORS } from '@gablewise/core/brand';
+import { sum } from '@gablewise/core/sum';
 
 // A block is (doc, width) => ({height, draw(x, y)}), so that everything is
 // measured before it is placed. Lists of blocks may hold falsy entries.
-
-export const sum = numbers =>
-  numbers.reduce((total, number) => total + number, 0);
 
 export const stack =
   (blocks, gap = 0) =>

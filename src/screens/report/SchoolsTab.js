@@ -2,6 +2,7 @@ import { countOf, formatNumber } from '@gablewise/core/format';
 import { SCHOOL_LEVEL_LABELS } from '@gablewise/core/labels';
 import { SCHOOLS_NOTICE } from '@gablewise/core/notices';
 import { describeSchoolSource, isEstimate } from '@gablewise/core/sourceText';
+import { sum } from '@gablewise/core/sum';
 import { useState } from 'react';
 import Segmented from '../../components/forms/Segmented';
 import {
@@ -75,8 +76,7 @@ const SchoolsTab = () => {
     (a, b) => a.distanceMiles - b.distanceMiles,
   );
   const ratings = schools.map(school => school.rating).filter(Boolean);
-  const average =
-    ratings.reduce((sum, rating) => sum + rating, 0) / ratings.length;
+  const average = sum(ratings) / ratings.length;
   const shown = schools.filter(
     school => level === 'all' || school.level === level,
   );

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { PROPERTY_TYPE_LABELS } from '@gablewise/core/labels';
 import { PROPERTY_NUMBERS } from '@gablewise/core/property';
+import { sum } from '@gablewise/core/sum';
 import fc from 'fast-check';
-import { sum } from '../../../server/valuation/statistics.js';
 import { inventSales } from './inventedSales.js';
 import { indexOf, valuerOf, widthOf } from './valuers.js';
 

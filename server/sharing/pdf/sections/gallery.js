@@ -1,7 +1,8 @@
 import { countOf } from '@gablewise/core/format';
 import { ROOM_LABELS } from '@gablewise/core/labels';
+import { sum } from '@gablewise/core/sum';
 import { sourceOf } from '../figures.js';
-import { fixed, row, space, stack, sum } from '../layout.js';
+import { fixed, row, space, stack } from '../layout.js';
 import { numberByRoom, picture } from '../photos.js';
 import { text, TYPE } from '../text.js';
 
